@@ -9,6 +9,7 @@ import { gymRoutes } from "./gym.ts";
 import { mediaRoutes } from "./media.ts";
 import { moderationRoutes } from "./moderation.ts";
 import { notificationRoutes } from "./notifications.ts";
+import { sessionRoutes } from "./sessions.ts";
 
 /** Every route of the API. The server serves exactly these, and the app calls only these. */
 export const routes = {
@@ -23,4 +24,5 @@ export const routes = {
   ...mediaRoutes,
   ...moderationRoutes,
   ...notificationRoutes,
+  ...sessionRoutes,
 };

@@ -79,7 +79,7 @@ const sessionInstant = instant.refine(
   "Use an instant between the years 1969 and 9998",
 );
 
-const sessionProgress = z.strictObject({
+export const sessionProgress = z.strictObject({
   sheetId: id,
   /** The sheet as the phone showed it. Without it, the server's current copy is kept. */
   sheet: sheetContent.optional(),
@@ -88,13 +88,13 @@ const sessionProgress = z.strictObject({
 });
 export type SessionProgress = z.infer<typeof sessionProgress>;
 
-const sessionEnding = sessionProgress.extend({
+export const sessionEnding = sessionProgress.extend({
   finishedAt: sessionInstant,
   distanceM: distanceM.nullish(),
 });
 export type SessionEnding = z.infer<typeof sessionEnding>;
 
-const sessionOutcome = z.object({
+export const sessionOutcome = z.object({
   state: sessionState,
   awards: z.array(entry),
   noPointsReason: noPointsReason.optional(),

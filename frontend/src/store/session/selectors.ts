@@ -1,0 +1,45 @@
+import { reasonNotToScore } from "@gym-check/common";
+import { createSelector } from "@reduxjs/toolkit";
+import type { OpenSession } from "./openSession";
+import type { EndedSession, Training } from "./sessionSlice";
+
+interface State {
+  session: Training;
+}
+
+/** A workout that has ended on this phone and that the server has not acknowledged. */
+export interface UnsyncedWorkout extends EndedSession {
+  sheetName: string;
+  /** Earns the workout's points on arrival, unless its day has already scored. */
+  canScore: boolean;
+  /** The server's reason, if it refused the workout. */
+  refusal: string | null;
+}
+
+export function selectOpenSession(state: State): OpenSession | null {
+  return state.session.open;
+}
+
+export function selectLastEnded(state: State): Training["lastEnded"] {
+  return state.session.lastEnded;
+}
+
+/** Oldest first. */
+export const selectUnsyncedWorkouts = createSelector(
+  (state: State) => state.session.queue.items,
+  (items): UnsyncedWorkout[] =>
+    items.flatMap(({ sessionId, change, refusal }) => {
+      if (change.kind !== "finish" && change.kind !== "abandon") return [];
+      const { kind, body } = change;
+      const span = {
+        startedAtMs: Date.parse(body.startedAt),
+        finishedAtMs: Date.parse(body.finishedAt),
+      };
+      const canScore =
+        kind === "finish" &&
+        refusal === null &&
+        !reasonNotToScore(span, body.sets, span.finishedAtMs);
+      const sheetName = body.sheet?.name ?? "";
+      return [{ sessionId, kind, body, sheetName, canScore, refusal }];
+    }),
+);
