@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { radii, spacing } from "../theme";
+import { Icon } from "./Icon";
+import { Stack } from "./Layout";
+import { Surface } from "./Surface";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+interface Props {
+  title: string;
+  eyebrow?: string;
+  detail?: string;
+  value?: string;
+  leading?: ReactNode;
+  /** Takes the chevron's place. On a row that can be pressed it must not be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  eyebrow,
+  detail,
+  value,
+  leading,
+  trailing,
+  onPress,
+  accessibilityLabel,
+}: Props): ReactNode {
+  const row = (
+    <Surface style={styles.row}>
+      {leading}
+      <Stack gap={2} style={styles.words}>
+        {eyebrow ? <Text variant="micro">{eyebrow}</Text> : null}
+        <Text variant="listTitle">{title}</Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </Stack>
+      {value ? (
+        <Text variant="caption" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ??
+        (onPress && <Icon name="chevron-forward" size={16} tone="secondary" />)}
+    </Surface>
+  );
+  if (!onPress) return row;
+  return (
+    <Tappable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      {row}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { borderRadius: radii.row },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 50,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: "45%" },
+});

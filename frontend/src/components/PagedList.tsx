@@ -1,0 +1,109 @@
+import { type ReactNode, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { spacing } from "../theme";
+import { Button } from "./Button";
+import { Stack } from "./Layout";
+import { MissingData, type QueryResult, StaleNotice } from "./QueryState";
+
+interface PagedResult<Page> extends QueryResult<{ pages: Page[] }> {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface Props<Page, Item> {
+  /** The result of an RTK Query infinite query. */
+  query: PagedResult<Page>;
+  itemsOf: (page: Page) => readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item, index: number, items: Item[]) => ReactNode;
+  empty: ReactNode;
+  /** Comes before the first item, and scrolls with the list. */
+  header?: ReactNode;
+  /** Starts at the bottom, as a conversation does. */
+  inverted?: boolean;
+  gap?: number;
+  /** Reloads what the header shows when the list is pulled. */
+  onRefresh?: () => void;
+}
+
+export function PagedList<Page, Item>({
+  query,
+  itemsOf,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  inverted,
+  gap = spacing.sm,
+  onRefresh,
+}: Props<Page, Item>): ReactNode {
+  const [refreshing, setRefreshing] = useState(false);
+  // An item that moves between two requests can arrive on two pages.
+  const loaded = query.data?.pages.flatMap(itemsOf) ?? [];
+  const items = [
+    ...new Map(loaded.map((item) => [keyOf(item), item])).values(),
+  ];
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    onRefresh?.();
+    await query.refetch();
+    setRefreshing(false);
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      inverted={inverted && items.length > 0}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <>{renderItem(item, index, items)}</>}
+      initialNumToRender={20}
+      keyboardShouldPersistTaps="handled"
+      refreshing={refreshing}
+      onRefresh={inverted ? undefined : () => void refresh()}
+      onEndReached={query.error ? undefined : loadMore}
+      onEndReachedThreshold={0.5}
+      style={styles.list}
+      contentContainerStyle={[styles.content, { gap }]}
+      ListHeaderComponent={
+        <Stack>
+          {header}
+          <StaleNotice query={query} />
+        </Stack>
+      }
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          {query.data ? empty : <MissingData query={query} />}
+        </View>
+      }
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <Button
+            variant="plain"
+            size="small"
+            label="Show more"
+            busy={query.isFetching}
+            onPress={loadMore}
+          />
+        ) : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches over the screen's gutter, so that the scroll bar sits at the edge.
+  list: { flex: 1, marginHorizontal: -spacing.gutter },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.section,
+  },
+  empty: { flexGrow: 1 },
+});

@@ -1,0 +1,5 @@
+export * from "./geometry";
+export * from "./palette";
+export * from "./typography";
+export * from "./useColors";
+export * from "./useNavigationTheme";

@@ -1,0 +1,17 @@
+function fieldOf(error: unknown, name: "code" | "message"): unknown {
+  return typeof error === "object" && error !== null
+    ? Reflect.get(error, name)
+    : undefined;
+}
+
+export function isOffline(error: unknown): boolean {
+  return fieldOf(error, "code") === "offline";
+}
+
+/** The sentence to show for a refusal, a thrown error or a ready-made message. */
+export function errorMessage(error: unknown): string {
+  const message = typeof error === "string" ? error : fieldOf(error, "message");
+  return typeof message === "string" && message !== ""
+    ? message
+    : "Something went wrong. Try again.";
+}
