@@ -1,11 +1,11 @@
-function fieldOf(error: unknown, name: "code" | "message"): unknown {
+function fieldOf(error: unknown, name: "kind" | "message"): unknown {
   return typeof error === "object" && error !== null
     ? Reflect.get(error, name)
     : undefined;
 }
 
 export function isOffline(error: unknown): boolean {
-  return fieldOf(error, "code") === "offline";
+  return fieldOf(error, "kind") === "network";
 }
 
 /** The sentence to show for a refusal, a thrown error or a ready-made message. */
