@@ -1,0 +1,83 @@
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "../components";
+import { useColors } from "../theme";
+import { areas } from "./areas";
+import type { TabName, TabParams } from "./params";
+
+const TAB_BAR_HEIGHT = 58;
+
+const ICONS = {
+  Home: "home",
+  Workout: "barbell",
+  Ranking: "podium",
+  Community: "people",
+  Chat: "chatbubble",
+} as const;
+
+export const TAB_NAMES = Object.keys(ICONS) as TabName[];
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: colors.ink,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: colors.page,
+          borderColor: colors.track,
+          elevation: 0,
+        },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? ICONS[route.name] : `${ICONS[route.name]}-outline`}
+            size={24}
+            tone={focused ? "ink" : "secondary"}
+          />
+        ),
+      })}
+    >
+      {TAB_NAMES.map((name) => {
+        const component = areas.find(({ tabs }) => tabs?.[name])?.tabs?.[name];
+        return (
+          component && (
+            <Tab.Screen key={name} name={name} component={component} />
+          )
+        );
+      })}
+    </Tab.Navigator>
+  );
+}
+
+function TabBar(props: BottomTabBarProps): ReactElement {
+  const tab = props.state.routeNames[props.state.index] as TabName;
+  return (
+    <>
+      {areas.map(
+        ({ aboveTabBar: Above }, index) =>
+          Above && <Above key={index} tab={tab} />,
+      )}
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
+});

@@ -1,0 +1,7 @@
+import type { Area } from "./area";
+import { authArea } from "./screens/auth/area";
+
+export const areas: Area[] = [
+  //
+  authArea,
+];

@@ -1,0 +1,11 @@
+import { authEffects } from "./authEffects";
+import { connectionEffects } from "./connectionEffects";
+import { persistenceEffects } from "./persistence/persistenceEffects";
+import type { Listen } from "./thunk";
+
+/** Saving comes first, so that an effect which calls `flushSaves` waits for its own action's write. */
+export const effects: ((listen: Listen) => void)[] = [
+  persistenceEffects,
+  authEffects,
+  connectionEffects,
+];

@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { baseApi } from "../../api/baseApi";
+import { offlineEndpoints } from "../../api/endpoints";
+import type { RootState } from "../rootReducer";
+import type { AppThunk } from "../thunk";
+import { parseJson } from "./parseJson";
+
+const MAX_SAVED_REPLIES = 40;
+/** Android cannot read back a value much over 2 MB. */
+const MAX_CACHE_CHARS = 900_000;
+
+const cacheDocument = z.array(
+  z.object({
+    endpointName: z.string(),
+    arg: z.unknown().optional(),
+    value: z.unknown(),
+  }),
+);
+
+/** The replies of the endpoints marked `offline`, the most recently fetched first. */
+export function serializeCache(state: RootState): string {
+  let room = MAX_CACHE_CHARS;
+  const replies = Object.values(state.api.queries)
+    .flatMap((entry) =>
+      entry?.data !== undefined &&
+      offlineEndpoints.has(entry.endpointName ?? "")
+        ? [entry]
+        : [],
+    )
+    .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
+    .slice(0, MAX_SAVED_REPLIES)
+    .map(({ endpointName, originalArgs, data }) =>
+      JSON.stringify({ endpointName, arg: originalArgs, value: data }),
+    )
+    .filter((reply) => {
+      if (reply.length > room) return false;
+      room -= reply.length;
+      return true;
+    });
+  return `[${replies.join()}]`;
+}
+
+/** Replaces the cache. A reply that no longer fits the contract is dropped: the server has it. */
+export function restoreCache(text: string | null): AppThunk {
+  return (dispatch) => {
+    const replies = (parseJson(cacheDocument, text) ?? []).filter(
+      ({ endpointName, value }) =>
+        offlineEndpoints.get(endpointName)?.safeParse(value).success,
+    );
+    dispatch(baseApi.util.resetApiState());
+    // The base API's type knows none of the endpoints injected into it.
+    dispatch(baseApi.util.upsertQueryEntries(replies as never[]));
+  };
+}

@@ -1,0 +1,21 @@
+import type { z } from "zod";
+import { clockState } from "../clockSlice";
+
+export interface SavedSlice {
+  /** The slice's key in the store. */
+  name: string;
+  /** Raise it, and add `migrate`, when the saved shape changes. */
+  version: number;
+  schema: z.ZodType;
+  migrate?: (state: unknown, fromVersion: number) => unknown;
+}
+
+/** Kept per member, also across a sign-out, and written together so that they always agree. */
+export const memberSlices: SavedSlice[] = [
+  //
+];
+
+/** Kept for the phone, whoever is signed in. */
+export const deviceSlices: SavedSlice[] = [
+  { name: "clock", version: 1, schema: clockState },
+];

@@ -1,0 +1,46 @@
+import { combineSlices, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
+import { baseApi } from "../api/baseApi";
+import { accountDeleted, authSlice, signedIn, signedOut } from "./authSlice";
+import { clockSlice } from "./clockSlice";
+import { connectionSlice } from "./connectionSlice";
+import { deviceSlices } from "./persistence/savedSlices";
+import { deviceRestored, storageSlice } from "./storageSlice";
+
+const combined = combineSlices(
+  authSlice,
+  baseApi,
+  clockSlice,
+  connectionSlice,
+  storageSlice,
+);
+
+export type RootState = ReturnType<typeof combined>;
+
+// Every other slice starts afresh with each account, so a new slice cannot leak by omission.
+// RTK Query's cache is emptied through its own action, which also ends its subscriptions.
+const OUTLIVES_ACCOUNT = new Set([
+  authSlice.name,
+  baseApi.reducerPath,
+  connectionSlice.name,
+  storageSlice.name,
+  ...deviceSlices.map(({ name }) => name),
+]);
+
+const accountChanged = isAnyOf(signedIn, signedOut, accountDeleted);
+
+function startingPoint(state: RootState, action: UnknownAction): object {
+  if (deviceRestored.match(action)) return { ...state, ...action.payload };
+  if (!accountChanged(action)) return state;
+  const kept = Object.entries(state).filter(([name]) =>
+    OUTLIVES_ACCOUNT.has(name),
+  );
+  const restored = signedIn.match(action) ? action.payload.restored : {};
+  return { ...Object.fromEntries(kept), ...restored };
+}
+
+export function rootReducer(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  return combined(state && startingPoint(state, action), action);
+}
