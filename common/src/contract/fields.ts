@@ -38,6 +38,11 @@ export function text(label: string, maxLength: number): z.ZodString {
   return optionalText(label, maxLength).min(1, `${label} is required`);
 }
 
+export function wholeNumber(label: string, min: number, max: number): z.ZodInt {
+  const message = `${label} is a whole number from ${min} to ${max}`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
 export const search = optionalText("Search", 100).optional();
 export const pageQuery = z.object({ cursor: z.string().max(600).optional() });
 export const next = z.string().nullable();

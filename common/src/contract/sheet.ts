@@ -1,15 +1,10 @@
 import { z } from "zod";
-import { id, text } from "./fields.ts";
+import { id, text, wholeNumber } from "./fields.ts";
 
 export const MIN_REST_SEC = 15;
 export const MAX_REST_SEC = 600;
 export const MAX_EXERCISES = 40;
 export const MAX_SETS = 20;
-
-function wholeNumber(label: string, min: number, max: number): z.ZodInt {
-  const message = `${label} is a whole number from ${min} to ${max}`;
-  return z.int(message).min(min, message).max(max, message);
-}
 
 export const exerciseName = text("Exercise name", 80);
 
