@@ -21,7 +21,6 @@ export const {
   useChangePasswordMutation,
   useDeleteMeMutation,
   useGetHealthQuery,
-  useGetMeQuery,
   useSetUpMutation,
   useSignInMutation,
   useUpdateMeMutation,

@@ -14,6 +14,7 @@ export const gymApi = baseApi.injectEndpoints({
 export const {
   useCreateKeyMutation,
   useGetGymQuery,
+  useLazyGetGymQuery,
   useListKeysQuery,
   useRevokeKeyMutation,
   useUpdateGymMutation,

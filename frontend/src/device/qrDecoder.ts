@@ -1,0 +1,3 @@
+export function prepareQrDecoder(): void {
+  // Phones decode QR codes in the camera's native module.
+}
