@@ -1,0 +1,41 @@
+import { program } from "commander";
+import manifest from "../../package.json" with { type: "json" };
+import { OperatorError } from "../config/operatorError.ts";
+
+// Each command is imported when it runs, so that none pays for loading the others.
+program
+  .name("gym-check")
+  .description("The server of Gym Check Workout.")
+  .version(manifest.version)
+  .addHelpText(
+    "after",
+    "\nSettings, from the environment: HOST, PORT, DATA_DIR, DATABASE_URL, SETUP_TOKEN, TRUST_PROXY.",
+  );
+
+program
+  .command("serve", { isDefault: true })
+  .description(
+    "serve the API, the web app and the reception page (the default)",
+  )
+  .action(async () => (await import("./serve.ts")).serve());
+
+program
+  .command("demo")
+  .description("serve a sample gym from memory, and print its sign-ins")
+  .action(async () => (await import("./demo.ts")).demo());
+
+program
+  .command("recover-admin")
+  .description("print a new invite code for an admin who is locked out")
+  .argument("<email>", "the admin's e-mail")
+  .action(async (email: string) =>
+    (await import("./recoverAdmin.ts")).recoverAdmin(email),
+  );
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(`gym-check: ${error.message}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,17 @@
+import { databaseLocation, readSettings } from "../config/settings.ts";
+import { findGym } from "../repository/gym.ts";
+import { listen } from "./listen.ts";
+import { openContext } from "./withGym.ts";
+
+export async function serve(): Promise<void> {
+  const settings = readSettings();
+  const ctx = await openContext(databaseLocation(settings, "any"));
+  const origin = await listen(ctx, settings);
+  const lines = [`Gym Check Workout is listening on ${origin}`];
+  if (!(await findGym(ctx.db.read))) {
+    lines.push(
+      `Set up your gym: ${origin}/app/setup?token=${encodeURIComponent(settings.SETUP_TOKEN)}`,
+    );
+  }
+  console.log(lines.join("\n"));
+}

@@ -1,0 +1,32 @@
+import { OperatorError } from "../config/operatorError.ts";
+import { databaseLocation, readSettings } from "../config/settings.ts";
+import { openDatabase, type DatabaseLocation } from "../db/database.ts";
+import { findGym } from "../repository/gym.ts";
+import type { Context } from "../service/context.ts";
+
+export async function openContext(
+  location: DatabaseLocation,
+): Promise<Context> {
+  try {
+    return { db: await openDatabase(location) };
+  } catch (cause) {
+    const name = location.engine === "sqlite" ? location.path : "DATABASE_URL";
+    throw OperatorError.because(`Cannot open ${name}`, cause);
+  }
+}
+
+/** Runs a command on the gym that the settings name. The server may be running. */
+export async function withGym(
+  work: (ctx: Context) => Promise<void>,
+): Promise<void> {
+  const ctx = await openContext(databaseLocation(readSettings(), "existing"));
+  try {
+    if (!(await findGym(ctx.db.read)))
+      throw new OperatorError(
+        "This database has no gym yet. Start the server and set one up.",
+      );
+    await work(ctx);
+  } finally {
+    await ctx.db.close();
+  }
+}

@@ -1,0 +1,10 @@
+import { serveAccounts } from "./accountRoutes.ts";
+import type { Api } from "./api.ts";
+import { serveAuth } from "./authRoutes.ts";
+import { serveGym } from "./gymRoutes.ts";
+
+export const controllers: ((api: Api) => void | Promise<void>)[] = [
+  serveAccounts,
+  serveAuth,
+  serveGym,
+];

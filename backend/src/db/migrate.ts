@@ -1,0 +1,49 @@
+import { sql } from "kysely";
+import { OperatorError } from "../config/operatorError.ts";
+import { engineColumns, primaryKey } from "./columns.ts";
+import type { Engine, Queries } from "./engine.ts";
+import { migrations } from "./migration/index.ts";
+
+export async function appliedMigrations(
+  db: Queries,
+  engine: Engine["name"],
+): Promise<string[]> {
+  const table =
+    engine === "sqlite"
+      ? sql`select 1 from sqlite_master where name = 'migration'`
+      : sql`select 1 where to_regclass('migration') is not null`;
+  if ((await table.execute(db)).rows.length === 0) return [];
+  const rows = await db.selectFrom("migration").select("name").execute();
+  return rows.map((row) => row.name);
+}
+
+export async function pendingMigrations(
+  db: Queries,
+  engine: Engine["name"],
+): Promise<string[]> {
+  const applied = await appliedMigrations(db, engine);
+  if (applied.some((name) => !Object.hasOwn(migrations, name))) {
+    throw new OperatorError(
+      "This database was written by a newer version of gym-check and was left untouched. Install that version.",
+    );
+  }
+  return Object.keys(migrations).filter((name) => !applied.includes(name));
+}
+
+/** Applies what is pending, in order, inside the caller's transaction. */
+export async function migrate(
+  tx: Queries,
+  engine: Engine["name"],
+): Promise<void> {
+  const pending = await pendingMigrations(tx, engine);
+  await tx.schema
+    .createTable("migration")
+    .ifNotExists()
+    .addColumn("name", "text", primaryKey)
+    .execute();
+  for (const [name, migration] of Object.entries(migrations)) {
+    if (!pending.includes(name)) continue;
+    await migration(tx, engineColumns[engine]);
+    await tx.insertInto("migration").values({ name }).execute();
+  }
+}

@@ -1,0 +1,7 @@
+import type { Migration } from "../columns.ts";
+import { accounts } from "./001_accounts.ts";
+
+/** Forward only, in this order. A released migration never changes. */
+export const migrations: Record<string, Migration> = {
+  "001_accounts": accounts,
+};

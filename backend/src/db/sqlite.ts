@@ -1,0 +1,89 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import Sqlite from "better-sqlite3";
+import { createQueries, type Engine, type Writer } from "./engine.ts";
+import { cacheStatements, sqliteDialect } from "./sqliteDialect.ts";
+
+/** Rebuilding a larger file would stall check-ins, so it waits for the night. */
+const REBUILD_AT_ONCE_BYTES = 32 * 1024 * 1024;
+const CHECKPOINT_TRIES = 5;
+
+export function openSqlite(path: string): Engine {
+  const file = new Sqlite(path);
+  file.pragma("synchronous = FULL");
+  file.pragma("foreign_keys = ON");
+  file.pragma("secure_delete = ON");
+  const prepare = cacheStatements(file);
+  const run = (statement: string): unknown => prepare(statement).run();
+  const setting = (name: string): number =>
+    Number(file.pragma(name, { simple: true }));
+
+  // There is one connection, so reads wait while a transaction is open and never see half a write.
+  let held: Promise<void> | undefined;
+  async function hold<T>(work: () => T | Promise<T>): Promise<T> {
+    while (held) await held;
+    const { promise, resolve } = Promise.withResolvers<void>();
+    held = promise;
+    try {
+      return await work();
+    } finally {
+      held = undefined;
+      resolve();
+    }
+  }
+
+  const writer: Writer = {
+    queries: createQueries(sqliteDialect(file, prepare, () => undefined)),
+    run,
+    announce: () => undefined,
+  };
+
+  function transact<T>(begin: string, work: () => Promise<T>): Promise<T> {
+    return hold(async () => {
+      run(begin);
+      try {
+        const result = await work();
+        run("commit");
+        return result;
+      } catch (error) {
+        // SQLite has already rolled back after some errors, such as a full disk.
+        if (file.inTransaction) run("rollback");
+        throw error;
+      }
+    });
+  }
+
+  async function emptyLog(): Promise<void> {
+    // A checkpoint reports a reader in another process as busy instead of throwing.
+    for (let tries = 0; tries < CHECKPOINT_TRIES; tries += 1) {
+      if ((await hold(() => setting("wal_checkpoint(TRUNCATE)"))) === 0) return;
+      await sleep(100);
+    }
+  }
+
+  // `user_version` records that a rebuild is owed: secure_delete can leave fragments in busy pages.
+  async function compact(): Promise<void> {
+    await hold(() => {
+      if (setting("user_version") === 0) return;
+      file.exec("vacuum");
+      file.pragma("user_version = 0");
+    });
+    await emptyLog();
+  }
+
+  return {
+    name: "sqlite",
+    read: createQueries(sqliteDialect(file, prepare, () => held)),
+    exclusively: (work) => transact("begin immediate", () => work(writer)),
+    snapshot: (work) => transact("begin", () => work(writer.queries)),
+    start: () => hold(() => void file.pragma("journal_mode = WAL")),
+    async scrub() {
+      const sizeBytes = await hold(() => {
+        file.pragma("user_version = 1");
+        return setting("page_count") * setting("page_size");
+      });
+      await (sizeBytes <= REBUILD_AT_ONCE_BYTES ? compact() : emptyLog());
+    },
+    compact,
+    close: () => hold(() => void file.close()),
+  };
+}

@@ -1,0 +1,4 @@
+import type { AccountTables } from "./accounts.ts";
+
+/** Columns are snake_case in SQL. Instants are epoch milliseconds; days are `YYYY-MM-DD` at the gym. */
+export type Tables = AccountTables;

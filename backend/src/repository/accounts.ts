@@ -1,0 +1,67 @@
+import type { Insertable, Selectable, Updateable } from "kysely";
+import type { Queries } from "../db/database.ts";
+import type { Tables } from "../db/tables/index.ts";
+
+export type AccountRow = Selectable<Tables["account"]>;
+export type NewAccountRow = Insertable<Tables["account"]>;
+export type AccountUpdate = Updateable<Tables["account"]>;
+
+/** Never finds the anonymous row that a deletion leaves. */
+export function findAccount(
+  db: Queries,
+  by: "id" | "email" | "externalId",
+  value: string,
+): Promise<AccountRow | undefined> {
+  return db
+    .selectFrom("account")
+    .selectAll()
+    .where(by, "=", value)
+    .where("status", "!=", "deleted")
+    .executeTakeFirst();
+}
+
+export function insertAccount(
+  db: Queries,
+  account: NewAccountRow,
+): Promise<AccountRow> {
+  return db
+    .insertInto("account")
+    .values(account)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateAccount(
+  db: Queries,
+  id: string,
+  changes: AccountUpdate,
+): Promise<AccountRow> {
+  return db
+    .updateTable("account")
+    .set(changes)
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteAccountRow(db: Queries, id: string): Promise<void> {
+  await db.deleteFrom("account").where("id", "=", id).execute();
+}
+
+/** Only an admin who can sign in counts. */
+export async function hasOtherAdmin(
+  db: Queries,
+  accountId: string,
+): Promise<boolean> {
+  const other = await db
+    .selectFrom("account")
+    .select("id")
+    .where("role", "=", "admin")
+    .where("status", "=", "active")
+    .where("activatedAt", "is not", null)
+    .where("underage", "=", 0)
+    .where("id", "!=", accountId)
+    .limit(1)
+    .executeTakeFirst();
+  return other !== undefined;
+}

@@ -1,0 +1,22 @@
+import type { Queries } from "../db/database.ts";
+
+export async function readRevision(db: Queries, name: string): Promise<number> {
+  const row = await db
+    .selectFrom("revision")
+    .select("value")
+    .where("name", "=", name)
+    .executeTakeFirst();
+  return row?.value ?? 0;
+}
+
+export async function bumpRevision(db: Queries, name: string): Promise<void> {
+  await db
+    .insertInto("revision")
+    .values({ name, value: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .column("name")
+        .doUpdateSet((eb) => ({ value: eb("revision.value", "+", 1) })),
+    )
+    .execute();
+}

@@ -1,0 +1,44 @@
+import { randomUUID } from "node:crypto";
+import { deleteAccountRow, insertAccount } from "../repository/accounts.ts";
+import { insertErasedIdentity } from "../repository/erasedIdentities.ts";
+import { readGym } from "../repository/gym.ts";
+import { announceAccessChange } from "../security/tokens.ts";
+import {
+  assertNotLastAdmin,
+  identityHash,
+  requireAccount,
+} from "./accounts.ts";
+import type { Context } from "./context.ts";
+
+/** Every personal row cascades from the account, so deleting that one row erases them all. */
+export async function eraseAccount(
+  ctx: Context,
+  accountId: string,
+): Promise<void> {
+  await ctx.db.write(async (tx) => {
+    const account = await requireAccount(tx, accountId);
+    await assertNotLastAdmin(tx, account);
+    const anonymous = await insertAccount(tx, {
+      id: randomUUID(),
+      role: "member",
+      status: "deleted",
+      displayMode: "hidden",
+      allowTags: 0,
+      firstName: "",
+      lastName: "",
+      searchName: "",
+      createdAt: Date.now(),
+    });
+    void anonymous;
+
+    const gym = await readGym(tx);
+    for (const kind of ["email", "externalId"] as const) {
+      const value = account[kind];
+      if (value !== null)
+        await insertErasedIdentity(tx, identityHash(gym, kind, value));
+    }
+    await deleteAccountRow(tx, accountId);
+    await announceAccessChange(tx, accountId);
+  });
+  await ctx.db.scrub();
+}
