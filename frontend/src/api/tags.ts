@@ -10,6 +10,7 @@ export const TAGS = [
   "Invites",
   "Keys",
   "Me",
+  "Medals",
   "Members",
   "Notifications",
   "Points",

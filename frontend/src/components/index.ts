@@ -20,6 +20,7 @@ export * from "./Notice";
 export * from "./PagedList";
 export * from "./ProgressBar";
 export * from "./QueryState";
+export * from "./Reveal";
 export * from "./RoundButton";
 export * from "./Screen";
 export * from "./ScreenHeading";

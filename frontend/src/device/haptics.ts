@@ -14,6 +14,11 @@ export const haptics = {
   success: play(() =>
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   ),
+  /** Success with a thump after it, for a completed week, a challenge, a level or a medal. */
+  celebrate: play(async () => {
+    await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    await Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
+  }),
   warning: play(() =>
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
   ),

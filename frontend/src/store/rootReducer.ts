@@ -3,6 +3,7 @@ import { baseApi } from "../api/baseApi";
 import { accountDeleted, authSlice, signedIn, signedOut } from "./authSlice";
 import { clockSlice } from "./clockSlice";
 import { connectionSlice } from "./connectionSlice";
+import { landedSlice } from "./landedSlice";
 import { deviceSlices } from "./persistence/savedSlices";
 import { deviceRestored, storageSlice } from "./storageSlice";
 
@@ -11,6 +12,7 @@ const combined = combineSlices(
   baseApi,
   clockSlice,
   connectionSlice,
+  landedSlice,
   storageSlice,
 );
 

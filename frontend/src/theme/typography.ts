@@ -31,6 +31,7 @@ export const typeScale = {
   hero60: figures(60, 66, -1.6),
   celebration: { ...sans(40, 48, "400", -0.4), fontFamily: SERIF },
   headline: { ...sans(32, 38, "400", -0.2), fontFamily: SERIF },
+  longHeadline: { ...sans(24, 30, "400", -0.2), fontFamily: SERIF },
   stat: figures(32, 36, -0.8),
   title: sans(32, 38, "700", -0.8),
   pageTitle: sans(28, 34, "700", -0.5),

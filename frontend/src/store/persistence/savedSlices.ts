@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { clockState } from "../clockSlice";
+import { landedState } from "../landedSlice";
 
 export interface SavedSlice {
   /** The slice's key in the store. */
@@ -13,6 +14,7 @@ export interface SavedSlice {
 /** Kept per member, also across a sign-out, and written together so that they always agree. */
 export const memberSlices: SavedSlice[] = [
   //
+  { name: "landed", version: 1, schema: landedState },
 ];
 
 /** Kept for the phone, whoever is signed in. */

@@ -1,0 +1,10 @@
+import { dayAt } from "@gym-check/common";
+import { serverNowMs } from "../store/clockSlice";
+import { useAppSelector } from "../store/hooks";
+import { useTimeZone } from "./useTimeZone";
+
+/** The gym's day. It is read again at every change in the store, such as the app coming to the front. */
+export function useToday(): string {
+  const timeZone = useTimeZone();
+  return useAppSelector((state) => dayAt(serverNowMs(state), timeZone));
+}
