@@ -1,4 +1,4 @@
-import { reasonNotToScore } from "@gym-check/common";
+import { reasonNotToScore, SESSION_TIMEOUT_MS } from "@gym-check/common";
 import { createSelector } from "@reduxjs/toolkit";
 import type { OpenSession } from "./openSession";
 import type { EndedSession, Training } from "./sessionSlice";
@@ -18,6 +18,14 @@ export interface UnsyncedWorkout extends EndedSession {
 
 export function selectOpenSession(state: State): OpenSession | null {
   return state.session.open;
+}
+
+/** When the open session times out, on the phone's own clock, which is the one that its alarms follow. */
+export function selectTimeoutAtPhoneMs(
+  state: State & { clock: { offsetMs: number } },
+): number | null {
+  const { open } = state.session;
+  return open && open.startedAtMs + SESSION_TIMEOUT_MS - state.clock.offsetMs;
 }
 
 export function selectLastEnded(state: State): Training["lastEnded"] {

@@ -153,6 +153,7 @@ export const sessionSlice = createSlice({
           set.repsText = payload.text;
           set.reps = parseReps(payload.text).value ?? set.reps;
         }
+        if (set.done) queueProgress(state);
       })
       .addCase(setDone, (state, { payload }) => {
         const set = findSet(state.open, payload.set);

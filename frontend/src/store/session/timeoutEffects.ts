@@ -1,0 +1,37 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { serverAnswered } from "../../api/requestEvents";
+import { accountDeleted, signedIn, signedOut } from "../authSlice";
+import { appForegrounded } from "../connectionSlice";
+import type { Listen } from "../thunk";
+import { sessionUnlessTimedOut } from "./actions";
+import { isSessionClosed, sessionStarted } from "./events";
+import { selectTimeoutAtPhoneMs } from "./selectors";
+import { waitAtMost } from "./waitAtMost";
+
+/** A timer cannot span more than about 24 days, which a wrong clock could ask of it. */
+const LONGEST_WAIT_MS = 600_000;
+
+const mayHaveMovedTheClock = isAnyOf(appForegrounded, serverAnswered);
+
+export function timeoutEffects(listen: Listen): void {
+  listen({
+    matcher: isAnyOf(
+      signedIn,
+      signedOut,
+      accountDeleted,
+      sessionStarted,
+      isSessionClosed,
+    ),
+    effect: async (_action, api) => {
+      api.cancelActiveListeners();
+      while (api.dispatch(sessionUnlessTimedOut())) {
+        const leftMs =
+          (selectTimeoutAtPhoneMs(api.getState()) ?? 0) - Date.now();
+        await waitAtMost(
+          Math.min(leftMs, LONGEST_WAIT_MS),
+          api.take(mayHaveMovedTheClock),
+        );
+      }
+    },
+  });
+}
