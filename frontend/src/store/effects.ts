@@ -1,6 +1,8 @@
 import { authEffects } from "./authEffects";
 import { connectionEffects } from "./connectionEffects";
 import { persistenceEffects } from "./persistence/persistenceEffects";
+import { queueEffects } from "./session/queueEffects";
+import { timeoutEffects } from "./session/timeoutEffects";
 import type { Listen } from "./thunk";
 
 /** Saving comes first, so that an effect which calls `flushSaves` waits for its own action's write. */
@@ -8,4 +10,6 @@ export const effects: ((listen: Listen) => void)[] = [
   persistenceEffects,
   authEffects,
   connectionEffects,
+  queueEffects,
+  timeoutEffects,
 ];

@@ -5,6 +5,7 @@ import { clockSlice } from "./clockSlice";
 import { connectionSlice } from "./connectionSlice";
 import { landedSlice } from "./landedSlice";
 import { deviceSlices } from "./persistence/savedSlices";
+import { sessionSlice } from "./session/sessionSlice";
 import { deviceRestored, storageSlice } from "./storageSlice";
 
 const combined = combineSlices(
@@ -13,6 +14,7 @@ const combined = combineSlices(
   clockSlice,
   connectionSlice,
   landedSlice,
+  sessionSlice,
   storageSlice,
 );
 

@@ -1,7 +1,9 @@
 import type { Migration } from "../columns.ts";
 import { accounts } from "./001_accounts.ts";
+import { training } from "./003_training.ts";
 
 /** Forward only, in this order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
   "001_accounts": accounts,
+  "003_training": training,
 };

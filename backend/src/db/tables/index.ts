@@ -1,4 +1,5 @@
 import type { AccountTables } from "./accounts.ts";
+import type { TrainingTables } from "./training.ts";
 
 /** Columns are snake_case in SQL. Instants are epoch milliseconds; days are `YYYY-MM-DD` at the gym. */
-export type Tables = AccountTables;
+export type Tables = AccountTables & TrainingTables;

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { clockState } from "../clockSlice";
 import { landedState } from "../landedSlice";
+import { savedTraining } from "../session/sessionSlice";
 
 export interface SavedSlice {
   /** The slice's key in the store. */
@@ -13,8 +14,8 @@ export interface SavedSlice {
 
 /** Kept per member, also across a sign-out, and written together so that they always agree. */
 export const memberSlices: SavedSlice[] = [
-  //
   { name: "landed", version: 1, schema: landedState },
+  { name: "session", version: 1, schema: savedTraining },
 ];
 
 /** Kept for the phone, whoever is signed in. */
