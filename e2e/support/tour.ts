@@ -1,0 +1,48 @@
+import { readdirSync } from "node:fs";
+import { basename } from "node:path";
+
+const screensDir = new URL("../screens/", import.meta.url);
+
+const sampleAccount = (name) => ({
+  email: `${name}@example.com`,
+  password: "demo-password",
+});
+
+export const SAMPLE_PEOPLE = {
+  member: sampleAccount("ana"),
+  instructor: sampleAccount("ivo"),
+  admin: sampleAccount("olga"),
+};
+
+/**
+ * Every screen of the app, by area. A file in e2e/screens exports a list of stops,
+ * `{ name, as?, path?, open?(page, server) }`, visited in order on the sample gym.
+ * Stops of one person share a browser; one without `path` goes on from the stop before.
+ */
+export const areas = await Promise.all(
+  readdirSync(screensDir).map(async (file) => ({
+    area: basename(file, ".ts"),
+    stops: (await import(new URL(file, screensDir).href)).default,
+  })),
+);
+
+/** Yields each stop with its page, once that has settled. */
+export async function* visit(stops, server, openAs) {
+  const pages = new Map();
+  for (const stop of stops) {
+    if (!pages.has(stop.as))
+      pages.set(stop.as, await openAs(SAMPLE_PEOPLE[stop.as]));
+    const page = pages.get(stop.as);
+    if (stop.path !== undefined)
+      await page.goto(`${server.origin}/app/${stop.path}`);
+    await stop.open?.(page, server);
+    await page.waitForLoadState("networkidle");
+    await page
+      .locator('[aria-busy="true"]:visible')
+      .first()
+      .waitFor({ state: "hidden" });
+    // Sheets and bars slide in.
+    await page.waitForTimeout(500);
+    yield { name: stop.name, page };
+  }
+}

@@ -1,0 +1,81 @@
+import { enableCompileCache } from "node:module";
+import { join } from "node:path";
+import { buildWeb, expo } from "./buildWeb.js";
+import { ROOT, run } from "./shell.js";
+
+const node = (...args) => run(process.execPath, args);
+
+/** In this process, so that a signal to it reaches the server. */
+async function gymCheck(args) {
+  enableCompileCache();
+  process.argv.splice(2, Infinity, ...args);
+  await import("../backend/src/cli/main.ts");
+}
+
+function afterBuildingWeb(task) {
+  return async (args) => {
+    await buildWeb();
+    await task(args);
+  };
+}
+
+const testServer = (args) => run("vitest", ["run", ...args]);
+const testApp = (args) => run("jest", args, { cwd: join(ROOT, "frontend") });
+
+export const tasks = {
+  start: afterBuildingWeb(() => gymCheck(["serve"])),
+  demo: afterBuildingWeb(() => gymCheck(["demo"])),
+  server: () => gymCheck(["serve"]),
+  "gym-check": gymCheck,
+  phone: afterBuildingWeb(async (args) => {
+    console.log(
+      "Opening the API and Expo's development server to your local network, without encryption.",
+    );
+    process.env.HOST = "0.0.0.0";
+    await gymCheck(["serve"]);
+    if (process.exitCode) return;
+    await expo(["start", "--host", "lan", ...args], {
+      APP_VARIANT: "development",
+    });
+    process.kill(process.pid, "SIGTERM");
+  }),
+
+  async test() {
+    await testServer([]);
+    await testApp([]);
+  },
+  "test:server": testServer,
+  "test:app": testApp,
+  "test:browser": afterBuildingWeb((args) =>
+    run("playwright", ["test", ...args]),
+  ),
+  "test:package": () => node("--test", "e2e/package.test.ts"),
+  faults: (args) => node("e2e/faults/main.ts", ...args),
+  bench: (args) => node("bench/main.ts", ...args),
+  screenshots: afterBuildingWeb(() => node("scripts/screenshots.ts")),
+
+  format: () => run("prettier", ["--write", "--log-level=warn", "."]),
+  async lint() {
+    await run("prettier", ["--check", "."]);
+    await run("eslint", ["--max-warnings=0", "."]);
+    for (const project of ["common", "backend", "frontend"])
+      await run("tsc", ["-p", project]);
+    await run("knip", []);
+  },
+
+  "build:web": buildWeb,
+  "export:phone": () =>
+    // Hermes' compiler is not published for Linux on Arm.
+    expo([
+      "export",
+      "--platform=ios",
+      "--platform=android",
+      "--output-dir=.expo/phone-bundles",
+      ...(process.platform === "linux" && process.arch === "arm64"
+        ? ["--no-bytecode"]
+        : []),
+    ]),
+  package: afterBuildingWeb(async () =>
+    (await import("./buildServer.js")).buildServer(),
+  ),
+};
