@@ -2,9 +2,11 @@ import { serveAccounts } from "./accountRoutes.ts";
 import type { Api } from "./api.ts";
 import { serveAuth } from "./authRoutes.ts";
 import { serveGym } from "./gymRoutes.ts";
+import { serveMedia } from "./mediaRoutes.ts";
 
 export const controllers: ((api: Api) => void | Promise<void>)[] = [
   serveAccounts,
   serveAuth,
   serveGym,
+  serveMedia,
 ];

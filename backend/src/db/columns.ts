@@ -45,6 +45,11 @@ export function belongsTo(table: string): Column {
     column.notNull().references(`${table}.id`).onDelete("cascade");
 }
 
+/** The same, for a link that may be absent. */
+export function mayBelongTo(table: string): Column {
+  return (column) => column.references(`${table}.id`).onDelete("cascade");
+}
+
 /** A row that outlives the row that it points at. */
 export function mentions(table: string): Column {
   return (column) => column.references(`${table}.id`).onDelete("set null");

@@ -1,9 +1,11 @@
 import type { Migration } from "../columns.ts";
 import { accounts } from "./001_accounts.ts";
 import { training } from "./003_training.ts";
+import { community } from "./005_community.ts";
 
 /** Forward only, in this order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
   "001_accounts": accounts,
   "003_training": training,
+  "005_community": community,
 };

@@ -1,5 +1,6 @@
 import type { AccountTables } from "./accounts.ts";
+import type { CommunityTables } from "./community.ts";
 import type { TrainingTables } from "./training.ts";
 
 /** Columns are snake_case in SQL. Instants are epoch milliseconds; days are `YYYY-MM-DD` at the gym. */
-export type Tables = AccountTables & TrainingTables;
+export type Tables = AccountTables & CommunityTables & TrainingTables;

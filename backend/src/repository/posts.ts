@@ -1,0 +1,176 @@
+import type { NameChoice, Role } from "@gym-check/common";
+import { sql, type Insertable, type SqlBool } from "kysely";
+import type { Queries } from "../db/database.ts";
+import type { Tables } from "../db/tables/index.ts";
+import {
+  acceptsTags,
+  isHidden,
+  isUnblocked,
+  isVisible,
+  NAME_COLUMNS,
+  type AuthoredTable,
+  type Viewer,
+} from "./visibility.ts";
+
+export type NamedRow = NameChoice & { role: Role };
+
+export interface AuthoredRow extends NamedRow {
+  seq: number;
+  id: string;
+  authorId: string;
+  text: string;
+  at: number;
+  hidden: SqlBool;
+}
+
+export interface PostRow extends AuthoredRow {
+  photoId: string | null;
+  widthPx: number | null;
+  heightPx: number | null;
+}
+
+/** One row by its id, or the newest rows before a place in the list. */
+export type Selection = { id: string } | { beforeSeq?: number; limit: number };
+
+export function findPosts(
+  db: Queries,
+  viewer: Viewer,
+  selection: Selection,
+): Promise<PostRow[]> {
+  const posts = db
+    .selectFrom("post")
+    .innerJoin("account", "account.id", "post.authorId")
+    .leftJoin("media", "media.postId", "post.id")
+    .select(["post.seq", "post.id", "post.authorId", "post.text", "post.at"])
+    .select(["media.id as photoId", "media.widthPx", "media.heightPx"])
+    .select([...NAME_COLUMNS, isHidden("post").as("hidden")])
+    .where(isVisible("post", viewer));
+  return "id" in selection
+    ? posts.where("post.id", "=", selection.id).execute()
+    : posts
+        .where("post.seq", "<", selection.beforeSeq ?? Number.MAX_SAFE_INTEGER)
+        .orderBy("post.seq", "desc")
+        .limit(selection.limit)
+        .execute();
+}
+
+export function findComments(
+  db: Queries,
+  viewer: Viewer,
+  postId: string,
+  { beforeSeq, limit }: Exclude<Selection, { id: string }>,
+): Promise<AuthoredRow[]> {
+  return db
+    .selectFrom("comment")
+    .innerJoin("account", "account.id", "comment.authorId")
+    .select(["comment.seq", "comment.id", "authorId", "text", "comment.at"])
+    .select([...NAME_COLUMNS, isHidden("comment").as("hidden")])
+    .where("postId", "=", postId)
+    .where(isVisible("comment", viewer))
+    .where("comment.seq", "<", beforeSeq ?? Number.MAX_SAFE_INTEGER)
+    .orderBy("comment.seq", "desc")
+    .limit(limit)
+    .execute();
+}
+
+export async function countComments(
+  db: Queries,
+  viewer: Viewer,
+  postIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom("comment")
+    .innerJoin("account", "account.id", "comment.authorId")
+    .select(["postId", sql<number>`count(*)`.as("count")])
+    .where("postId", "in", postIds)
+    .where(isVisible("comment", viewer))
+    .groupBy("postId")
+    .execute();
+  return new Map(rows.map((row) => [row.postId, row.count]));
+}
+
+/** Turning tags off also takes a member out of earlier posts. */
+export function findTags(
+  db: Queries,
+  viewer: Viewer,
+  postIds: string[],
+): Promise<(NamedRow & { postId: string })[]> {
+  return db
+    .selectFrom("postTag")
+    .innerJoin("account", "account.id", "postTag.accountId")
+    .select(["postId", ...NAME_COLUMNS])
+    .where("postId", "in", postIds)
+    .where(acceptsTags)
+    .where(isUnblocked(viewer))
+    .execute();
+}
+
+export async function insertPost(
+  db: Queries,
+  post: Insertable<Tables["post"]>,
+  taggedIds: string[],
+): Promise<void> {
+  await db.insertInto("post").values(post).execute();
+  if (taggedIds.length === 0) return;
+  const tags = taggedIds.map((accountId) => ({ postId: post.id, accountId }));
+  await db.insertInto("postTag").values(tags).execute();
+}
+
+export async function insertComment(
+  db: Queries,
+  comment: Insertable<Tables["comment"]>,
+): Promise<void> {
+  await db.insertInto("comment").values(comment).execute();
+}
+
+export function deleteOwnPost(
+  db: Queries,
+  authorId: string,
+  id: string,
+): Promise<{ id: string } | undefined> {
+  return db
+    .deleteFrom("post")
+    .where((where) => where.and({ id, authorId }))
+    .returning("id")
+    .executeTakeFirst();
+}
+
+export function deleteOwnComment(
+  db: Queries,
+  authorId: string,
+  id: string,
+): Promise<{ postId: string } | undefined> {
+  return db
+    .deleteFrom("comment")
+    .where((where) => where.and({ id, authorId }))
+    .returning("postId")
+    .executeTakeFirst();
+}
+
+export async function markHidden(
+  db: Queries,
+  table: AuthoredTable,
+  id: string,
+): Promise<void> {
+  await db
+    .updateTable(table)
+    .set({ hiddenByStaff: 1 })
+    .where("id", "=", id)
+    .execute();
+}
+
+export async function deleteTags(
+  db: Queries,
+  authorId: string,
+  taggedId: string,
+): Promise<void> {
+  await db
+    .deleteFrom("postTag")
+    .where("accountId", "=", taggedId)
+    .where(
+      "postId",
+      "in",
+      db.selectFrom("post").select("id").where("authorId", "=", authorId),
+    )
+    .execute();
+}

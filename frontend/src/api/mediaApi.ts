@@ -1,0 +1,8 @@
+import { baseApi } from "./baseApi";
+import { mutation } from "./endpoints";
+
+export const mediaApi = baseApi.injectEndpoints({
+  endpoints: (build) => mutation(build, "uploadMedia"),
+});
+
+export const { useUploadMediaMutation } = mediaApi;
