@@ -37,4 +37,5 @@ export * from "./rules/preview.ts";
 export * from "./rules/sessions.ts";
 export * from "./rules/setInput.ts";
 export * from "./rules/standings.ts";
+export * from "./rules/transcript.ts";
 export * from "./rules/weeks.ts";

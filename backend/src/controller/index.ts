@@ -3,10 +3,12 @@ import type { Api } from "./api.ts";
 import { serveAuth } from "./authRoutes.ts";
 import { serveGym } from "./gymRoutes.ts";
 import { serveMedia } from "./mediaRoutes.ts";
+import { serveNotifications } from "./notificationRoutes.ts";
 
 export const controllers: ((api: Api) => void | Promise<void>)[] = [
   serveAccounts,
   serveAuth,
   serveGym,
   serveMedia,
+  serveNotifications,
 ];

@@ -4,5 +4,10 @@ export type DatabaseEvent =
   | { type: "accessChanged"; accountId: string }
   /** Name, display mode or privacy choices of this account changed. */
   | { type: "profileChanged"; accountId: string }
+  | { type: "messageSent"; id: string }
+  | { type: "threadRead"; threadId: string; byStaff: boolean }
+  | { type: "notified"; id: number }
+  /** "Training now" may have changed for someone. */
+  | { type: "presence" }
   /** The link to the other processes was down, so events may have been missed. */
   | { type: "eventsMissed" };

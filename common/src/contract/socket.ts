@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { chatMessage, messageText } from "./chat.ts";
+import { trainingNow } from "./fellows.ts";
 import { id, refusal } from "./fields.ts";
 import { gymNotification } from "./notifications.ts";
 
@@ -16,7 +17,7 @@ export const SOCKET_CLOSE = {
   flooding: 4429,
 } as const;
 
-const sendFrame = z
+export const sendFrame = z
   .strictObject({
     type: z.literal("message.send"),
     /** Made by the client, so that a resend is not a duplicate. */
@@ -50,10 +51,7 @@ export const serverFrame = z.discriminatedUnion("type", [
     type: z.literal("notification.new"),
     notification: gymNotification,
   }),
-  z.object({
-    type: z.literal("presence.training"),
-    members: z.array(z.object({ name: z.string() })),
-  }),
+  trainingNow.extend({ type: z.literal("presence.training") }),
 ]);
 export type ServerFrame = z.infer<typeof serverFrame>;
 export type ServerFrameOf<T extends ServerFrame["type"]> = Extract<
