@@ -28,7 +28,7 @@ export function NewKey(): ReactElement {
     useCreateKeyMutation();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(routes.createKey.body),
-    defaultValues: { kind: "display", name: "" },
+    defaultValues: { kind: "display" as KeyKind, name: "" },
   });
 
   const submit = handleSubmit(async (body) => {

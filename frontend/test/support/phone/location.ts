@@ -1,0 +1,22 @@
+export const location = {
+  isAllowed: true,
+  /** `{lat, lng}`. With null, no fix ever comes. */
+  position: null,
+  timesAsked: 0,
+  reset() {
+    Object.assign(location, { isAllowed: true, position: null, timesAsked: 0 });
+  },
+};
+
+export const expoLocation = {
+  Accuracy: { High: 4 },
+  async requestForegroundPermissionsAsync() {
+    location.timesAsked += 1;
+    return { granted: location.isAllowed };
+  },
+  getCurrentPositionAsync() {
+    if (!location.position) return new Promise(() => {});
+    const { lat, lng } = location.position;
+    return Promise.resolve({ coords: { latitude: lat, longitude: lng } });
+  },
+};

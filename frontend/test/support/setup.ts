@@ -1,0 +1,68 @@
+import { configure } from "@testing-library/react-native";
+import { stopServer } from "./gym";
+import { camera } from "./phone/camera";
+import { location } from "./phone/location";
+import { installNetwork, network } from "./phone/network";
+import { storage } from "./phone/storage";
+
+// Only the phone's operating system is replaced; the app, its store and the server are real.
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () => require("./phone/storage").asyncStorage,
+);
+jest.mock(
+  "@react-native-community/datetimepicker",
+  () => (props) =>
+    require("react").createElement("DateTimePicker", {
+      testID: "date picker",
+      ...props,
+    }),
+);
+jest.mock("expo-camera", () => require("./phone/camera").expoCamera);
+jest.mock("expo-constants", () => ({
+  get expoConfig() {
+    return { extra: { serverUrl: require("./phone/network").network.origin } };
+  },
+}));
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+}));
+jest.mock("expo-font", () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+jest.mock("expo-glass-effect", () => ({
+  isLiquidGlassAvailable: () => false,
+  isGlassEffectAPIAvailable: () => false,
+}));
+jest.mock("expo-location", () => require("./phone/location").expoLocation);
+jest.mock("expo-network", () => require("./phone/network").expoNetwork);
+jest.mock("expo-secure-store", () => require("./phone/storage").secureStore);
+// It needs the worklet runtime of a real UI thread.
+jest.mock(
+  "react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings",
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+// Node's FormData cannot stream a file from its address, as a phone's does.
+jest.mock("../../src/device/uploadForm", () => ({
+  async uploadForm({ uri, name, mimeType }) {
+    const bytes = require("node:fs").readFileSync(uri.replace("file://", ""));
+    const form = new FormData();
+    form.append("file", new Blob([bytes], { type: mimeType }), name);
+    return form;
+  },
+}));
+
+installNetwork();
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => {
+  // Replies from the real server arrive when they do, not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  for (const part of [camera, location, network, storage]) part.reset();
+});
+
+afterAll(stopServer);
