@@ -11,11 +11,18 @@ interface Props {
   label: string;
   detail?: string;
   action?: Action;
+  /** For a list with no gaps of its own. */
+  spacious?: boolean;
 }
 
-export function SectionLabel({ label, detail, action }: Props): ReactNode {
+export function SectionLabel({
+  label,
+  detail,
+  action,
+  spacious,
+}: Props): ReactNode {
   return (
-    <Row spread wrap style={styles.row}>
+    <Row spread wrap style={spacious ? styles.spacious : styles.row}>
       <Text variant="label" heading style={styles.label}>
         {label}
       </Text>
@@ -32,6 +39,7 @@ export function SectionLabel({ label, detail, action }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { marginTop: spacing.md },
+  spacious: { marginTop: spacing.section },
   label: { flexShrink: 1 },
   action: {
     flexDirection: "row",

@@ -1,11 +1,18 @@
 import type { Area } from "./area";
 import { authArea } from "./screens/auth/area";
+import { challengesArea } from "./screens/challenges/area";
 import { gymArea } from "./screens/gym/area";
+import { homeArea } from "./screens/home/area";
+import { pointsArea } from "./screens/points/area";
+import { rankingArea } from "./screens/ranking/area";
 import { settingsArea } from "./screens/settings/area";
 
 export const areas: Area[] = [
-  //
   authArea,
+  challengesArea,
   gymArea,
+  homeArea,
+  pointsArea,
+  rankingArea,
   settingsArea,
 ];

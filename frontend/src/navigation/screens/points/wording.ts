@@ -8,6 +8,7 @@ import {
 } from "@gym-check/common";
 import { joinFacts } from "../../../utils/format";
 import {
+  formatDay,
   formatDayOfMonth,
   formatDayRange,
   formatMonth,
@@ -47,4 +48,9 @@ export function explainEntry(entry: Entry): string | undefined {
   }
   if (!entry.late) return undefined;
   return `Late: it arrived after ${formatMonth(entry.month)} closed, so it counts for everything but the ranking.`;
+}
+
+/** "the workout of Friday 12 March" */
+export function nameEntry({ reason, day }: Entry): string {
+  return `the ${REASON_TITLES[reason].toLowerCase()} of ${formatDay(day)}`;
 }

@@ -1,0 +1,47 @@
+import type { MemberChallenge } from "@gym-check/common";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Icon, ProgressBar, Row, Surface, Text } from "../../../../components";
+import { spacing } from "../../../../theme";
+import { formatSigned, joinFacts } from "../../../../utils/format";
+import { describeTerms, STATE_NAMES } from "../wording";
+
+export function ChallengeCard({
+  challenge,
+}: {
+  challenge: MemberChallenge;
+}): ReactNode {
+  const { title, progress, target, bonus, completed, state } = challenge;
+  return (
+    <Surface style={styles.card}>
+      <Row gap={6}>
+        <Text variant="listTitle" style={styles.title}>
+          {title}
+        </Text>
+        {completed && <Icon name="checkmark-circle" size={16} tone="live" />}
+        <Text variant="caption">
+          {joinFacts(
+            completed ? "Won" : `${progress} of ${target}`,
+            bonus > 0 && formatSigned(bonus),
+          )}
+        </Text>
+      </Row>
+      <ProgressBar label={title} fraction={progress / target} />
+      <Text variant="caption">
+        {joinFacts(
+          state !== "running" && STATE_NAMES[state],
+          describeTerms(challenge),
+        )}
+      </Text>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  title: { flex: 1 },
+});

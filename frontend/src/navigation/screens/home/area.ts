@@ -1,0 +1,4 @@
+import type { Area } from "../../area";
+import { Home } from "./Home";
+
+export const homeArea: Area = { tabs: { Home } };

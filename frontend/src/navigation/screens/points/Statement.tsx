@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import {
+  useGetPointsQuery,
+  useListEntriesInfiniteQuery,
+} from "../../../api/pointsApi";
+import {
+  EmptyState,
+  ListRow,
+  PagedList,
+  Screen,
+  ScreenHeading,
+} from "../../../components";
+import type { ScreenProps } from "../../params";
+import { EntryLine } from "./components/EntryLine";
+import { PointsTotals } from "./components/PointsTotals";
+import { WaitingLines } from "./components/WaitingLines";
+
+export function Statement({ navigation }: ScreenProps<"Points">): ReactNode {
+  const points = useGetPointsQuery();
+  const entries = useListEntriesInfiniteQuery({ query: {} });
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={entries}
+        gap={0}
+        itemsOf={(page) => page.entries}
+        keyOf={(entry) => entry.id}
+        onRefresh={() => void points.refetch()}
+        header={
+          <>
+            <ScreenHeading title="Points" />
+            <PointsTotals summary={points.data} />
+            <ListRow
+              title="How points work"
+              onPress={() => navigation.navigate("PointsRules")}
+            />
+            <WaitingLines summary={points.data} />
+          </>
+        }
+        renderItem={(entry, index, all) => (
+          <EntryLine entry={entry} previous={all[index - 1]} />
+        )}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title="No points yet"
+            message="Check in at reception or finish a workout, and it shows here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { type ReactNode, useState } from "react";
+import { useListChallengesQuery } from "../../../api/challengesApi";
+import { useGetRankingInfiniteQuery } from "../../../api/rankingApi";
+import {
+  EmptyState,
+  PagedList,
+  Screen,
+  SectionLabel,
+} from "../../../components";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
+import { useUser } from "../../../hooks/useUser";
+import { joinFacts } from "../../../utils/format";
+import { ChallengeCard } from "../challenges/components/ChallengeCard";
+import { MedalTiles } from "./components/MedalTiles";
+import { MonthHeading } from "./components/MonthHeading";
+import { RankingLine } from "./components/RankingLine";
+import { describeGap, medalsWithOwn } from "./ownPlace";
+
+export function RankingTab(): ReactNode {
+  const isHidden = useUser().displayMode === "hidden";
+  const [month, setMonth] = useState<string>();
+  const ranking = useGetRankingInfiniteQuery({ query: { month } });
+  const challengesQuery = useListChallengesQuery();
+  useRefetchOnFocus(ranking.refetch);
+  useRefetchOnFocus(challengesQuery.refetch);
+
+  // `data` would go on showing the month before while another loads.
+  const page = ranking.currentData?.pages[0];
+  const challenges = month ? [] : (challengesQuery.data?.challenges ?? []);
+  return (
+    <Screen
+      scroll={false}
+      back={false}
+      footer={
+        page && (
+          <RankingLine
+            look="pinned"
+            name="You"
+            position={page.me?.position}
+            points={page.me?.points ?? 0}
+            note={joinFacts(
+              describeGap(page),
+              isHidden && page.me && "hidden from others",
+            )}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={{ ...ranking, data: ranking.currentData }}
+        gap={6}
+        itemsOf={({ rows }) => rows}
+        keyOf={(row) => String(row.position)}
+        onRefresh={() => void challengesQuery.refetch()}
+        header={
+          <>
+            <MonthHeading chosen={month} page={page} onChoose={setMonth} />
+            {page && <MedalTiles page={page} medals={medalsWithOwn(page)} />}
+            {challenges.length > 0 && <SectionLabel label="Challenges" />}
+            {challenges.map((challenge) => (
+              <ChallengeCard key={challenge.id} challenge={challenge} />
+            ))}
+            <SectionLabel label="Ranking" />
+          </>
+        }
+        renderItem={(row) => (
+          <RankingLine
+            {...row}
+            look={row.position === page?.me?.position ? "own" : undefined}
+          />
+        )}
+        empty={
+          <EmptyState
+            message={
+              page?.state === "open" && !page.me
+                ? "Nobody is listed yet. Check in or finish a workout to get on the board."
+                : "Nobody is listed for this month."
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
