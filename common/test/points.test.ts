@@ -1,6 +1,5 @@
 import { describe, expect, it } from "vitest";
 import {
-  addToScore,
   awardsFor,
   bonusesLost,
   compareScores,
@@ -8,8 +7,8 @@ import {
   latestMonthDue,
   levelProgress,
   nearestGain,
-  NO_SCORE,
   previewWorkouts,
+  scoreOf,
   streaksOf,
   weekGoal,
   weekProgress,
@@ -171,10 +170,10 @@ describe("standings", () => {
 
   it("keeps the latest instant when an older workout syncs", () => {
     const entries = [
-      { id: 1, amount: 10, atMs: 500 },
-      { id: 2, amount: 20, atMs: 100 },
+      { id: 1, amount: 10, at: 500 },
+      { id: 2, amount: 20, at: 100 },
     ];
-    expect(entries.reduce(addToScore, NO_SCORE)).toEqual({
+    expect(scoreOf(entries)).toEqual({
       points: 30,
       lastAt: 500,
       lastEntryId: 1,

@@ -4,6 +4,8 @@ import { serveAuth } from "./authRoutes.ts";
 import { serveGym } from "./gymRoutes.ts";
 import { serveMedia } from "./mediaRoutes.ts";
 import { serveNotifications } from "./notificationRoutes.ts";
+import { servePoints } from "./pointsRoutes.ts";
+import { serveRanking } from "./rankingRoutes.ts";
 
 export const controllers: ((api: Api) => void | Promise<void>)[] = [
   serveAccounts,
@@ -11,4 +13,6 @@ export const controllers: ((api: Api) => void | Promise<void>)[] = [
   serveGym,
   serveMedia,
   serveNotifications,
+  servePoints,
+  serveRanking,
 ];

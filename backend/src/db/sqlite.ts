@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import Sqlite from "better-sqlite3";
-import { createQueries, type Engine, type Writer } from "./engine.ts";
-import { cacheStatements, sqliteDialect } from "./sqliteDialect.ts";
+import type { Engine, Writer } from "./engine.ts";
+import { cacheStatements, sqliteQueries } from "./sqliteDialect.ts";
 
 /** Rebuilding a larger file would stall check-ins, so it waits for the night. */
 const REBUILD_AT_ONCE_BYTES = 32 * 1024 * 1024;
@@ -32,7 +32,7 @@ export function openSqlite(path: string): Engine {
   }
 
   const writer: Writer = {
-    queries: createQueries(sqliteDialect(file, prepare, () => undefined)),
+    queries: sqliteQueries(file, prepare, () => undefined),
     run,
     announce: () => undefined,
   };
@@ -72,7 +72,7 @@ export function openSqlite(path: string): Engine {
 
   return {
     name: "sqlite",
-    read: createQueries(sqliteDialect(file, prepare, () => held)),
+    read: sqliteQueries(file, prepare, () => held),
     exclusively: (work) => transact("begin immediate", () => work(writer)),
     snapshot: (work) => transact("begin", () => work(writer.queries)),
     start: () => hold(() => void file.pragma("journal_mode = WAL")),

@@ -8,6 +8,8 @@ import {
   type Driver,
   type QueryResult,
 } from "kysely";
+import { createQueries, type Queries } from "./engine.ts";
+import { offerShortcut } from "./precompiled.ts";
 
 // Lists of varying length make many distinct statements, so the cache is bounded.
 const MAX_CACHED_STATEMENTS = 500;
@@ -39,7 +41,7 @@ function refuseTransaction(): never {
 }
 
 /** Kysely over cached statements. A query waits for as long as `busy` returns a promise. */
-export function sqliteDialect(
+function sqliteDialect(
   file: Sqlite.Database,
   prepare: Prepare,
   busy: () => Promise<void> | undefined,
@@ -75,4 +77,45 @@ export function sqliteDialect(
     createQueryCompiler: () => standard.createQueryCompiler(),
     createIntrospector: (db) => standard.createIntrospector(db),
   };
+}
+
+function camelCase(column: string): string {
+  return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+}
+
+/** Reads rows as arrays, which costs the driver far less than building an object for each. */
+function direct(
+  statement: Sqlite.Statement,
+): (parameters: unknown[]) => unknown[] {
+  if (!statement.reader) {
+    return (parameters) => {
+      statement.run(parameters);
+      return [];
+    };
+  }
+  const keys = statement.columns().map((column) => camelCase(column.name));
+  statement.raw();
+  return (parameters) =>
+    (statement.all(parameters) as unknown[][]).map((values) => {
+      const row: Record<string, unknown> = {};
+      keys.forEach((key, index) => (row[key] = values[index]));
+      return row;
+    });
+}
+
+export function sqliteQueries(
+  file: Sqlite.Database,
+  prepare: Prepare,
+  busy: () => Promise<void> | undefined,
+): Queries {
+  return offerShortcut(
+    createQueries(sqliteDialect(file, prepare, busy)),
+    (sql) => {
+      const run = direct(file.prepare(sql));
+      return async (parameters) => {
+        for (let wait = busy(); wait; wait = busy()) await wait;
+        return run(parameters);
+      };
+    },
+  );
 }

@@ -1,6 +1,8 @@
 import type { Insertable, Selectable, Updateable } from "kysely";
 import type { Queries } from "../db/database.ts";
 import type { Tables } from "../db/tables/index.ts";
+import { bumpRevision, STANDINGS_REVISION } from "./revisions.ts";
+import { NAME_COLUMNS } from "./totals.ts";
 
 export type AccountRow = Selectable<Tables["account"]>;
 export type NewAccountRow = Insertable<Tables["account"]>;
@@ -31,11 +33,17 @@ export function insertAccount(
     .executeTakeFirstOrThrow();
 }
 
-export function updateAccount(
+// These decide who is ranked, and under which name.
+const RANKING_COLUMNS = ["role", "status", ...NAME_COLUMNS] as const;
+
+export async function updateAccount(
   db: Queries,
   id: string,
   changes: AccountUpdate,
 ): Promise<AccountRow> {
+  if (RANKING_COLUMNS.some((column) => changes[column] !== undefined)) {
+    await bumpRevision(db, STANDINGS_REVISION);
+  }
   return db
     .updateTable("account")
     .set(changes)

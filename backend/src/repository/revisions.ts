@@ -1,5 +1,8 @@
 import type { Queries } from "../db/database.ts";
 
+/** Rises whenever standings change by anything but a new entry. */
+export const STANDINGS_REVISION = "standings";
+
 export async function readRevision(db: Queries, name: string): Promise<number> {
   const row = await db
     .selectFrom("revision")

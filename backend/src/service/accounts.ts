@@ -20,6 +20,7 @@ import { readGym, type GymRow } from "../repository/gym.ts";
 import { announceAccessChange, revokeTokens } from "../security/tokens.ts";
 import type { Context } from "./context.ts";
 import { issueInviteCode } from "./inviteCodes.ts";
+import { closeDueMonths } from "./monthClose.ts";
 import { notFound, Refusal } from "./refusal.ts";
 
 export interface Person {
@@ -130,6 +131,7 @@ export async function changeAccount(
   if (email !== null && email !== account.email)
     await assertEmailFree(tx, email);
   if (role !== account.role || status !== account.status) {
+    await closeDueMonths(tx);
     if (role !== "admin" || status !== "active")
       await assertNotLastAdmin(tx, account);
     if (status !== "active") await revokeTokens(tx, account.id);

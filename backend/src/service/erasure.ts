@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { deleteAccountRow, insertAccount } from "../repository/accounts.ts";
 import { insertErasedIdentity } from "../repository/erasedIdentities.ts";
 import { readGym } from "../repository/gym.ts";
+import { moveLedger } from "../repository/ledgerOwner.ts";
 import { announceAccessChange } from "../security/tokens.ts";
 import {
   assertNotLastAdmin,
@@ -9,6 +10,7 @@ import {
   requireAccount,
 } from "./accounts.ts";
 import type { Context } from "./context.ts";
+import { closeDueMonths } from "./monthClose.ts";
 
 /** Every personal row cascades from the account, so deleting that one row erases them all. */
 export async function eraseAccount(
@@ -29,7 +31,8 @@ export async function eraseAccount(
       searchName: "",
       createdAt: Date.now(),
     });
-    void anonymous;
+    await closeDueMonths(tx);
+    await moveLedger(tx, account, anonymous.id);
 
     const gym = await readGym(tx);
     for (const kind of ["email", "externalId"] as const) {

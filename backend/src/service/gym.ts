@@ -6,6 +6,7 @@ import {
 } from "@gym-check/common";
 import { readGym, updateGym, type GymRow } from "../repository/gym.ts";
 import type { Context } from "./context.ts";
+import { closeDueMonths } from "./monthClose.ts";
 import { Refusal } from "./refusal.ts";
 
 export function toGym(gym: GymRow, viewer: Role): Gym {
@@ -27,6 +28,8 @@ export function changeGymRules(
   { requireLocation, ...changes }: GymChanges,
 ): Promise<GymRow> {
   return ctx.db.write(async (tx) => {
+    // A new time zone moves noon, which must not reopen a month that is due.
+    await closeDueMonths(tx);
     const since = (await readGym(tx)).locationRequiredSince;
     const required = requireLocation ?? since !== null;
     const gym = await updateGym(tx, {

@@ -15,6 +15,8 @@ export const MAX_CHALLENGE_TARGET = 1000;
 /** Running and upcoming together. Each one is weighed at every check-in or finish. */
 export const MAX_OPEN_CHALLENGES = 50;
 
+export const ENDS_BEFORE_START = "The last day cannot be before the first";
+
 export const challengeMetric = z.enum(["checkins", "workouts"]);
 export type ChallengeMetric = z.infer<typeof challengeMetric>;
 
@@ -32,7 +34,7 @@ export const challengeContent = z
   .strictObject(challengeFields)
   .refine((content) => content.startsAt <= content.endsAt, {
     path: ["endsAt"],
-    error: "The last day cannot be before the first",
+    error: ENDS_BEFORE_START,
   });
 export type ChallengeContent = z.infer<typeof challengeContent>;
 

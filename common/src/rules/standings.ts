@@ -25,30 +25,47 @@ export function compareScores(a: Score, b: Score): number {
 
 export const NO_SCORE: Score = { points: 0, lastAt: 0, lastEntryId: 0 };
 
+interface ScoredEntry {
+  id: number;
+  amount: number;
+  at: number;
+}
+
 /** A score with one more entry. Entries are added in the order of recording. */
-export function addToScore(
-  score: Score,
-  entry: { id: number; amount: number; atMs: number },
-): Score {
-  const isLatest = entry.atMs >= score.lastAt;
+export function addToScore(score: Score, entry: ScoredEntry): Score {
+  const isLatest = entry.at >= score.lastAt;
   return {
     points: score.points + entry.amount,
-    lastAt: isLatest ? entry.atMs : score.lastAt,
+    lastAt: isLatest ? entry.at : score.lastAt,
     lastEntryId: isLatest ? entry.id : score.lastEntryId,
   };
 }
 
-export function monthClosesAt(month: string, timeZone: string): number {
+export function scoreOf(entries: readonly ScoredEntry[]): Score {
+  return entries.reduce(addToScore, NO_SCORE);
+}
+
+function monthClosesAt(month: string, timeZone: string): number {
   return timeOnDay(`${addMonths(month, 1)}-01`, timeZone, MONTH_CLOSE_TIME);
 }
+
+// Every payment and every ranking asks, and a zone lookup costs more than either.
+let lastAsked = { today: "", timeZone: "", previous: "", closesAtMs: 0 };
 
 /** The latest month whose closing time has come. */
 export function latestMonthDue(nowMs: number, timeZone: string): string {
   const today = dayAt(nowMs, timeZone);
-  const previous = addMonths(monthOf(today), -1);
-  const isCounting =
-    today.endsWith("-01") && nowMs < monthClosesAt(previous, timeZone);
-  return isCounting ? addMonths(previous, -1) : previous;
+  if (today !== lastAsked.today || timeZone !== lastAsked.timeZone) {
+    const previous = addMonths(monthOf(today), -1);
+    lastAsked = {
+      today,
+      timeZone,
+      previous,
+      closesAtMs: monthClosesAt(previous, timeZone),
+    };
+  }
+  const { previous, closesAtMs } = lastAsked;
+  return nowMs < closesAtMs ? addMonths(previous, -1) : previous;
 }
 
 /** Whole days after `today` in its month: 0 on the last day. */

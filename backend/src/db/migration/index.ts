@@ -1,5 +1,6 @@
 import type { Migration } from "../columns.ts";
 import { accounts } from "./001_accounts.ts";
+import { points } from "./002_points.ts";
 import { training } from "./003_training.ts";
 import { community } from "./005_community.ts";
 import { chat } from "./006_chat.ts";
@@ -7,6 +8,7 @@ import { chat } from "./006_chat.ts";
 /** Forward only, in this order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
   "001_accounts": accounts,
+  "002_points": points,
   "003_training": training,
   "005_community": community,
   "006_chat": chat,

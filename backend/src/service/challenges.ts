@@ -1,0 +1,225 @@
+import { randomUUID } from "node:crypto";
+import {
+  bonusesDue,
+  challengeGoal,
+  day,
+  dayAt,
+  ENDS_BEFORE_START,
+  id,
+  MAX_OPEN_CHALLENGES,
+  monthOf,
+  stepsToward,
+  type Award,
+  type Challenge,
+  type ChallengeChanges,
+  type ChallengeContent,
+  type StaffChallenge,
+} from "@gym-check/common";
+import { z } from "zod";
+import type { Queries, Transaction } from "../db/database.ts";
+import {
+  END_OF_TIME,
+  findChallenge,
+  findChallengePage,
+  findChallengesDuring,
+  saveChallenge,
+  type ChallengeRow,
+} from "../repository/challenges.ts";
+import {
+  countChallengeWinners,
+  findChallengeBonuses,
+  findEntriesOf,
+  relabelChallengeBonuses,
+  toLine,
+} from "../repository/entries.ts";
+import { readGym } from "../repository/gym.ts";
+import { ledgerOwnerBatches } from "../repository/ledgerOwner.ts";
+import { recordAwards } from "./awards.ts";
+import type { Context } from "./context.ts";
+import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from "./paging.ts";
+import { notFound, Refusal } from "./refusal.ts";
+import { takeBack } from "./voiding.ts";
+
+const TERMS = ["metric", "target", "startsAt", "endsAt", "bonus"] as const;
+const startAndId = z.tuple([day, id]);
+
+export function toChallenge(
+  { cancelledAt, ...terms }: ChallengeRow,
+  today: string,
+): Challenge {
+  if (cancelledAt !== null) return { ...terms, state: "cancelled" };
+  if (today < terms.startsAt) return { ...terms, state: "upcoming" };
+  return { ...terms, state: today <= terms.endsAt ? "running" : "ended" };
+}
+
+async function gymToday(db: Queries): Promise<string> {
+  return dayAt(Date.now(), (await readGym(db)).timeZone);
+}
+
+async function forStaff(
+  db: Queries,
+  row: ChallengeRow,
+): Promise<StaffChallenge> {
+  const winners = await countChallengeWinners(db, [row.id]);
+  return {
+    ...toChallenge(row, await gymToday(db)),
+    winners: winners.get(row.id) ?? 0,
+  };
+}
+
+export async function listStaffChallenges(
+  ctx: Context,
+  cursor: string | undefined,
+): Promise<{ challenges: StaffChallenge[]; next: string | null }> {
+  const db = ctx.db.read;
+  const rows = await findChallengePage(
+    db,
+    decodeCursor(cursor, startAndId),
+    PAGE_QUERY_LIMIT,
+  );
+  const { items, next } = toPage(rows, (row) => [row.startsAt, row.id]);
+  const today = await gymToday(db);
+  const winners = await countChallengeWinners(
+    db,
+    items.map((row) => row.id),
+  );
+  return {
+    challenges: items.map((row) => ({
+      ...toChallenge(row, today),
+      winners: winners.get(row.id) ?? 0,
+    })),
+    next,
+  };
+}
+
+/** Pays those who met a challenge before it existed, in the order in which they met it. */
+async function payEarlierActivity(
+  tx: Transaction,
+  challenge: ChallengeRow,
+): Promise<void> {
+  const goal = challengeGoal(challenge);
+  const owed: { accountId: string; awards: Award[]; stepId: number }[] = [];
+  for await (const owners of ledgerOwnerBatches(tx)) {
+    const ids = owners
+      .filter((owner) => owner.status !== "deleted")
+      .map((owner) => owner.id);
+    if (ids.length === 0) continue;
+    const ledgers = Map.groupBy(
+      await findEntriesOf(tx, ids, goal),
+      (row) => row.accountId,
+    );
+    for (const [accountId, rows] of ledgers) {
+      const ledger = rows.map(toLine);
+      const step = stepsToward(goal, ledger)[goal.target - 1];
+      if (step)
+        owed.push({
+          accountId,
+          awards: bonusesDue([goal], ledger),
+          stepId: step.id,
+        });
+    }
+  }
+  for (const { accountId, awards } of owed.sort(
+    (a, b) => a.stepId - b.stepId,
+  )) {
+    await recordAwards(tx, accountId, awards);
+  }
+}
+
+async function setTerms(
+  tx: Transaction,
+  challenge: ChallengeRow,
+  today: string,
+): Promise<void> {
+  if (monthOf(challenge.startsAt) < monthOf(today)) {
+    throw new Refusal(
+      400,
+      "starts_too_early",
+      "A challenge can start on the 1st of this month at the earliest",
+    );
+  }
+  await saveChallenge(tx, challenge);
+  const open = await findChallengesDuring(tx, { from: today, to: END_OF_TIME });
+  if (open.length > MAX_OPEN_CHALLENGES) {
+    throw new Refusal(
+      409,
+      "too_many_challenges",
+      `At most ${MAX_OPEN_CHALLENGES} challenges can be running or upcoming`,
+    );
+  }
+  await payEarlierActivity(tx, challenge);
+}
+
+export function createChallenge(
+  ctx: Context,
+  content: ChallengeContent,
+): Promise<StaffChallenge> {
+  return ctx.db.write(async (tx) => {
+    const challenge = { ...content, id: randomUUID(), cancelledAt: null };
+    await setTerms(tx, challenge, await gymToday(tx));
+    return forStaff(tx, challenge);
+  });
+}
+
+async function requireUncancelled(
+  db: Queries,
+  challengeId: string,
+): Promise<ChallengeRow> {
+  const challenge = await findChallenge(db, challengeId);
+  if (!challenge) throw notFound("Challenge");
+  if (challenge.cancelledAt !== null) {
+    throw new Refusal(
+      409,
+      "challenge_cancelled",
+      "This challenge was cancelled",
+    );
+  }
+  return challenge;
+}
+
+export function updateChallenge(
+  ctx: Context,
+  challengeId: string,
+  changes: ChallengeChanges,
+): Promise<StaffChallenge> {
+  return ctx.db.write(async (tx) => {
+    const before = await requireUncancelled(tx, challengeId);
+    const after = { ...before, ...changes };
+    if (TERMS.every((term) => after[term] === before[term])) {
+      await saveChallenge(tx, after);
+      await relabelChallengeBonuses(tx, challengeId, after.title);
+      return forStaff(tx, after);
+    }
+
+    // A change of time zone can put the start back in the future after someone was paid.
+    const { state, winners } = await forStaff(tx, before);
+    if (state !== "upcoming" || winners > 0) {
+      throw new Refusal(
+        409,
+        "challenge_started",
+        "This challenge has started, so only its title can change",
+      );
+    }
+    if (after.endsAt < after.startsAt)
+      throw new Refusal(400, "invalid_request", ENDS_BEFORE_START);
+    await setTerms(tx, after, await gymToday(tx));
+    return forStaff(tx, after);
+  });
+}
+
+export function cancelChallenge(
+  ctx: Context,
+  challengeId: string,
+): Promise<StaffChallenge> {
+  return ctx.db.write(async (tx) => {
+    const cancelled = {
+      ...(await requireUncancelled(tx, challengeId)),
+      cancelledAt: Date.now(),
+    };
+    await saveChallenge(tx, cancelled);
+    for (const bonus of await findChallengeBonuses(tx, challengeId)) {
+      await takeBack(tx, bonus.id, "The gym cancelled this challenge");
+    }
+    return forStaff(tx, cancelled);
+  });
+}
