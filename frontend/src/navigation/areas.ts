@@ -1,6 +1,7 @@
 import type { Area } from "./area";
 import { authArea } from "./screens/auth/area";
 import { challengesArea } from "./screens/challenges/area";
+import { checkInArea } from "./screens/checkIn/area";
 import { gymArea } from "./screens/gym/area";
 import { homeArea } from "./screens/home/area";
 import { pointsArea } from "./screens/points/area";
@@ -10,6 +11,7 @@ import { settingsArea } from "./screens/settings/area";
 export const areas: Area[] = [
   authArea,
   challengesArea,
+  checkInArea,
   gymArea,
   homeArea,
   pointsArea,

@@ -37,12 +37,23 @@ export function ActivateScreen(): ReactElement {
     if (data) await dispatch(acceptCredentials(data));
   });
 
+  const leave = (): void => dispatch(signOut());
+
+  if (error?.code === "underage") {
+    return (
+      <Screen title="Adults only" back={false}>
+        <ErrorNotice error={error} />
+        <Button label="Back to sign-in" variant="outline" onPress={leave} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       eyebrow={user?.activated ? "New password" : "First sign-in"}
       title={`Welcome, ${user?.firstName}`}
       subtitle="This app is for adults. Check your birth date before you continue: a date under 18 blocks the account."
-      back={() => dispatch(signOut())}
+      back={leave}
       footer={<ErrorNotice error={error} />}
       dock={
         <Button
