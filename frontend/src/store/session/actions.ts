@@ -8,7 +8,11 @@ import {
 } from "@gym-check/common";
 import { randomUUID } from "expo-crypto";
 import { gymApi } from "../../api/gymApi";
-import { measureDistance, type Measurement } from "../../device/location";
+import {
+  type LocationProblem,
+  measureDistance,
+  type Measurement,
+} from "../../device/location";
 import { serverNowMs } from "../clockSlice";
 import type { AppThunk } from "../thunk";
 import {
@@ -32,7 +36,7 @@ import {
 import { selectOpenSession, type UnsyncedWorkout } from "./selectors";
 
 export interface FinishRefusal {
-  cause: "input" | "location";
+  cause: "input" | LocationProblem;
   message: string;
 }
 
@@ -124,7 +128,7 @@ export function finishWorkout(): AppThunk<Promise<FinishRefusal | undefined>> {
     const place = await measureIfNeeded(gym, session.startedAtMs);
     // A fix can take 15 s, in which the session may close or the account change.
     if (selectOpenSession(getState())?.id !== session.id) return undefined;
-    if (place.problem) return { cause: "location", message: place.message };
+    if (place.problem) return { cause: place.problem, message: place.message };
     dispatch(sessionFinished({ finishedAtMs, distanceM: place.distanceM }));
     return undefined;
   };

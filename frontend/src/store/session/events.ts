@@ -35,6 +35,9 @@ export const setUndone = createAction<{ set: SetPosition }>(
 
 export const setFocused = createAction<SetPosition>("session/setFocused");
 
+/** Carries the exercise's position in the sheet. */
+export const exerciseOpened = createAction<number>("session/exerciseOpened");
+
 export const sessionFinished = createAction<{
   finishedAtMs: number;
   distanceM?: number;

@@ -9,6 +9,7 @@ import {
 import { createSlice } from "@reduxjs/toolkit";
 import { z } from "zod";
 import {
+  exerciseOpened,
   itemAcknowledged,
   itemRefused,
   pointsGivenUp,
@@ -176,6 +177,11 @@ export const sessionSlice = createSlice({
         if (state.open && findSet(state.open, payload)) {
           state.open.focus = positionOf(payload);
         }
+      })
+      .addCase(exerciseOpened, ({ open }, { payload }) => {
+        const sets = open?.sets.filter((set) => set.exerciseIndex === payload);
+        const target = sets?.find((set) => !set.done) ?? sets?.[0];
+        if (open && target) open.focus = positionOf(target);
       })
       .addCase(sessionFinished, (state, { payload }) => {
         endSession(state, "finish", payload.finishedAtMs, payload.distanceM);

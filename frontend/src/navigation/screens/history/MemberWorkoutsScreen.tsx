@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useListMemberSessionsInfiniteQuery } from "../../../api/sessionsApi";
+import { EmptyState, PagedList, Screen } from "../../../components";
+import { useTimeZone } from "../../../hooks/useTimeZone";
+import type { ScreenProps } from "../../params";
+import { SessionCard } from "./components/SessionCard";
+
+export function MemberWorkoutsScreen({
+  route,
+}: ScreenProps<"MemberWorkouts">): ReactNode {
+  const timeZone = useTimeZone();
+  const query = useListMemberSessionsInfiniteQuery({
+    params: { id: route.params.memberId },
+  });
+  return (
+    <Screen title="Workouts" scroll={false}>
+      <PagedList
+        query={query}
+        itemsOf={(page) => page.sessions}
+        keyOf={(session) => session.id}
+        gap={12}
+        renderItem={(session) => (
+          <SessionCard session={session} timeZone={timeZone} />
+        )}
+        empty={<EmptyState message="This member has no workouts yet." />}
+      />
+    </Screen>
+  );
+}

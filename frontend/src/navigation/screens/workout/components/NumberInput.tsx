@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewProps,
+} from "react-native";
+import { Text } from "../../../../components";
+import { TAP_SIZE, type Tone, typeScale, useColors } from "../../../../theme";
+
+const PLACEHOLDER = "0";
+
+interface Props extends Omit<TextInputProps, "style"> {
+  value: string;
+  unit: string;
+  tone: Tone;
+  /** Given for the current set, whose numbers are oversized. */
+  heroSize?: number;
+  style?: ViewProps["style"];
+}
+
+/**
+ * A number with its unit right behind it. An input cannot size itself to its text, so an
+ * unseen copy of the text places the unit, and the input lies over both as one large target.
+ */
+export function NumberInput({
+  unit,
+  tone,
+  heroSize,
+  style,
+  ...input
+}: Props): ReactNode {
+  const colors = useColors();
+  // A line height would push an input's text off centre on iOS.
+  const { lineHeight: _, ...face } = typeScale[heroSize ? "hero60" : "metric"];
+  const figures = [face, heroSize !== undefined && { fontSize: heroSize }];
+  const maxFontSizeMultiplier = heroSize ? 1 : 1.6;
+  return (
+    <View style={[styles.field, style]}>
+      <View aria-hidden style={styles.line}>
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={[figures, styles.unseen]}
+        >
+          {input.value || PLACEHOLDER}
+        </Text>
+        <Text
+          variant={heroSize ? "body" : "caption"}
+          tone="secondary"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
+          {unit}
+        </Text>
+      </View>
+      <TextInput
+        {...input}
+        selectTextOnFocus
+        autoComplete="off"
+        returnKeyType="done"
+        placeholder={PLACEHOLDER}
+        placeholderTextColor={colors.tertiary}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[figures, styles.input, { color: colors[tone] }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minHeight: TAP_SIZE, minWidth: TAP_SIZE, justifyContent: "center" },
+  line: { flexDirection: "row", alignItems: "baseline", gap: 4 },
+  unseen: { opacity: 0, lineHeight: undefined },
+  input: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    padding: 0,
+    borderRadius: 6,
+  },
+});
