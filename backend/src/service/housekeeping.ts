@@ -4,6 +4,7 @@ import { deleteExpiredThrottles } from "../repository/throttles.ts";
 import { deleteTokensUnusedSince } from "../repository/tokens.ts";
 import { TOKEN_LIFE_MS } from "../security/tokens.ts";
 import type { Context } from "./context.ts";
+import { sweepUnattachedMedia } from "./media.ts";
 
 const QUIET_HOUR = "03";
 
@@ -15,6 +16,7 @@ export async function tidyUp(ctx: Context): Promise<void> {
   await ctx.db.write(async (tx) => {
     await deleteExpiredThrottles(tx, now);
     await deleteTokensUnusedSince(tx, now - TOKEN_LIFE_MS);
+    await sweepUnattachedMedia(tx);
   });
   if (clockAt(now, gym.timeZone).startsWith(QUIET_HOUR)) await ctx.db.compact();
 }

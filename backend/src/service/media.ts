@@ -29,7 +29,7 @@ export async function storeMedia(
   // Counted before decoding, since a refused file costs as much work as a good one.
   await ctx.db.write(async (tx) => {
     await spendAllowance(tx, COMMUNITY_LIMITS.uploads, ownerId);
-    await deleteUnattachedUntil(tx, expiryMs());
+    await sweepUnattachedMedia(tx);
   });
   const media = await inspectMedia(file);
   const id = randomUUID();
@@ -84,8 +84,8 @@ export async function attachAudio(
   return { durationMs: attached.durationMs };
 }
 
-export function sweepUnattachedMedia(ctx: Context): Promise<void> {
-  return ctx.db.write((tx) => deleteUnattachedUntil(tx, expiryMs()));
+export function sweepUnattachedMedia(tx: Transaction): Promise<void> {
+  return deleteUnattachedUntil(tx, expiryMs());
 }
 
 function unusable(kind: string): Refusal {
