@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 import { App } from "./src/App";
+import { prepareOfflineLaunch } from "./src/device/offlineLaunch";
 import { createAppStore } from "./src/store/createAppStore";
 
 const store = createAppStore();
@@ -10,3 +11,4 @@ function Root(): ReactElement {
 }
 
 registerRootComponent(Root);
+prepareOfflineLaunch();

@@ -6,6 +6,7 @@ import { serveMedia } from "./mediaRoutes.ts";
 import { serveNotifications } from "./notificationRoutes.ts";
 import { servePoints } from "./pointsRoutes.ts";
 import { serveRanking } from "./rankingRoutes.ts";
+import { serveSessions } from "./sessionRoutes.ts";
 
 export const controllers: ((api: Api) => void | Promise<void>)[] = [
   serveAccounts,
@@ -15,4 +16,5 @@ export const controllers: ((api: Api) => void | Promise<void>)[] = [
   serveNotifications,
   servePoints,
   serveRanking,
+  serveSessions,
 ];

@@ -3,18 +3,22 @@ import { authArea } from "./screens/auth/area";
 import { challengesArea } from "./screens/challenges/area";
 import { checkInArea } from "./screens/checkIn/area";
 import { gymArea } from "./screens/gym/area";
+import { historyArea } from "./screens/history/area";
 import { homeArea } from "./screens/home/area";
 import { pointsArea } from "./screens/points/area";
 import { rankingArea } from "./screens/ranking/area";
 import { settingsArea } from "./screens/settings/area";
+import { workoutArea } from "./screens/workout/area";
 
 export const areas: Area[] = [
   authArea,
   challengesArea,
   checkInArea,
   gymArea,
+  historyArea,
   homeArea,
   pointsArea,
   rankingArea,
   settingsArea,
+  workoutArea,
 ];

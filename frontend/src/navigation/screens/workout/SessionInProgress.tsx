@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Screen, ScreenHeading, Stack } from "../../../components";
-import { RestBar } from "../../../components/rest/RestBar";
 import { useAppSelector } from "../../../store/hooks";
 import { selectOpenSession } from "../../../store/session/selectors";
 import { spacing } from "../../../theme";
@@ -27,7 +26,6 @@ export function SessionInProgress({
   return (
     <Screen
       scroll={false}
-      footer={<RestBar />}
       dock={!keyboardIsOpen && <FinishButton sessionId={sessionId} />}
     >
       <ExercisePage key={exerciseIndex} exerciseIndex={exerciseIndex} />

@@ -1,0 +1,64 @@
+// Keeps the web build on the device, so that it opens without waiting for the network.
+// It never touches the API, whose address is outside its scope.
+
+const CACHE_NAME = "gym-check-app";
+const PAGE_URL = self.registration.scope;
+const SCOPE_PATH = new URL(PAGE_URL).pathname;
+
+// The export lists its files nowhere, but the page and its scripts name each one in quotes.
+const FILE_NAME = new RegExp(`"(${SCOPE_PATH}[^"\\s]+\\.\\w+)"`, "g");
+
+function filesNamedIn(text) {
+  return [...text.matchAll(FILE_NAME)].map(
+    ([, path]) => new URL(path, PAGE_URL).href,
+  );
+}
+
+/** Stores the page last, so that a download which breaks off leaves the old version whole. */
+async function storeCurrentVersion() {
+  const cache = await caches.open(CACHE_NAME);
+  const page = await fetch(PAGE_URL, { cache: "no-cache" });
+  // A Wi-Fi sign-in page also answers 200, but without the server's clock.
+  if (!page.ok || !page.headers.has("x-server-time")) return;
+  const html = await page.clone().text();
+  const previousHtml = await (await cache.match(PAGE_URL))?.text();
+  if (html === previousHtml) return;
+
+  const files = new Set(filesNamedIn(html));
+  for (const url of files) {
+    await cache.add(url);
+    if (!url.endsWith(".js")) continue;
+    const script = await (await cache.match(url)).text();
+    for (const named of filesNamedIn(script)) files.add(named);
+  }
+  await cache.put(PAGE_URL, page);
+  // Files that the old version still asks for come from the network until its next load.
+  for (const { url } of await cache.keys()) {
+    if (url !== PAGE_URL && !files.has(url)) await cache.delete(url);
+  }
+}
+
+async function storedOrFetched(key, request) {
+  const stored = await caches.match(key, { ignoreVary: true });
+  return stored ?? fetch(request);
+}
+
+self.addEventListener("install", (event) => {
+  event.waitUntil(storeCurrentVersion().then(() => self.skipWaiting()));
+});
+
+self.addEventListener("activate", (event) => {
+  event.waitUntil(self.clients.claim());
+});
+
+self.addEventListener("fetch", (event) => {
+  const { request } = event;
+  if (request.method !== "GET" || !request.url.startsWith(PAGE_URL)) return;
+  if (request.mode !== "navigate") {
+    event.respondWith(storedOrFetched(request.url, request));
+    return;
+  }
+  // Every screen's address is the same page. A newer version opens on the load after this one.
+  event.respondWith(storedOrFetched(PAGE_URL, request));
+  event.waitUntil(storeCurrentVersion().catch(() => undefined));
+});
