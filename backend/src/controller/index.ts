@@ -1,20 +1,26 @@
 import { serveAccounts } from "./accountRoutes.ts";
 import type { Api } from "./api.ts";
 import { serveAuth } from "./authRoutes.ts";
+import { serveEnrolment } from "./enrolmentRoutes.ts";
 import { serveGym } from "./gymRoutes.ts";
 import { serveMedia } from "./mediaRoutes.ts";
+import { serveMembers } from "./memberRoutes.ts";
 import { serveNotifications } from "./notificationRoutes.ts";
 import { servePoints } from "./pointsRoutes.ts";
 import { serveRanking } from "./rankingRoutes.ts";
 import { serveSessions } from "./sessionRoutes.ts";
+import { serveStaffSheets } from "./staffSheetRoutes.ts";
 
 export const controllers: ((api: Api) => void | Promise<void>)[] = [
   serveAccounts,
   serveAuth,
+  serveEnrolment,
   serveGym,
   serveMedia,
+  serveMembers,
   serveNotifications,
   servePoints,
   serveRanking,
   serveSessions,
+  serveStaffSheets,
 ];

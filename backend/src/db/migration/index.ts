@@ -2,6 +2,7 @@ import type { Migration } from "../columns.ts";
 import { accounts } from "./001_accounts.ts";
 import { points } from "./002_points.ts";
 import { training } from "./003_training.ts";
+import { staff } from "./004_staff.ts";
 import { community } from "./005_community.ts";
 import { chat } from "./006_chat.ts";
 
@@ -10,6 +11,7 @@ export const migrations: Record<string, Migration> = {
   "001_accounts": accounts,
   "002_points": points,
   "003_training": training,
+  "004_staff": staff,
   "005_community": community,
   "006_chat": chat,
 };

@@ -1,0 +1,11 @@
+export interface StaffTables {
+  assessment: {
+    id: string;
+    accountId: string;
+    createdBy: string | null;
+    date: string;
+    bodyWeightKg: number;
+    notes: string;
+    createdAt: number;
+  };
+}

@@ -1,0 +1,61 @@
+import { foldForSearch, type MemberFilter } from "@gym-check/common";
+import { sql, type Selectable } from "kysely";
+import type { Queries } from "../db/database.ts";
+import type { Tables } from "../db/tables/index.ts";
+import type { AccountRow } from "./accounts.ts";
+
+export type ListedRow = AccountRow & { hasSheet: boolean | number };
+
+/** The first part counts only in the order by absence. */
+export type MemberKey = [lastCheckInAt: number, searchName: string, id: string];
+
+const hasSheet = sql<boolean>`exists (select 1 from sheet where sheet.account_id = account.id and sheet.active = 1)`;
+const lastVisit = sql<number>`coalesce(last_check_in_at, 0)`;
+
+/** Every word must be found in the name or the e-mail, in any order. */
+export function findMembers(
+  db: Queries,
+  { search = "", sort, show }: MemberFilter,
+  after: MemberKey | undefined,
+  limit: number,
+): Promise<ListedRow[]> {
+  const byAbsence = sort === "absence";
+  let query = db
+    .selectFrom("account")
+    .selectAll()
+    .select(hasSheet.as("hasSheet"))
+    .where("role", show === "staff" ? "!=" : "=", "member")
+    .where("status", "!=", "deleted");
+  if (byAbsence || show === "noSheet")
+    query = query.where("status", "=", "active");
+  if (show === "noSheet") query = query.where((eb) => eb.not(hasSheet));
+  for (const word of foldForSearch(search).match(/\S+/g) ?? []) {
+    const pattern = `%${word.replace(/[!%_]/g, "!$&")}%`;
+    query = query.where(
+      sql<boolean>`(search_name like ${pattern} escape '!' or email like ${pattern} escape '!')`,
+    );
+  }
+  if (after) {
+    query = query.where(
+      byAbsence
+        ? sql<boolean>`(${lastVisit}, search_name, id) > (${sql.join(after)})`
+        : sql<boolean>`(search_name, id) > (${sql.join(after.slice(1))})`,
+    );
+  }
+  if (byAbsence) query = query.orderBy(lastVisit);
+  return query.orderBy("searchName").orderBy("id").limit(limit).execute();
+}
+
+export function findVisits(
+  db: Queries,
+  accountId: string,
+  beforeDay: string | undefined,
+  limit: number,
+): Promise<Selectable<Tables["checkIn"]>[]> {
+  let query = db
+    .selectFrom("checkIn")
+    .selectAll()
+    .where("accountId", "=", accountId);
+  if (beforeDay) query = query.where("day", "<", beforeDay);
+  return query.orderBy("day", "desc").limit(limit).execute();
+}
