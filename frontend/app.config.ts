@@ -32,6 +32,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     config: { usesNonExemptEncryption: false },
+    // Without it, Focus holds back an alert that is marked time-sensitive.
+    entitlements: {
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    },
     infoPlist: {
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
@@ -48,10 +52,14 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/images/monochrome-icon.png",
       backgroundColor: darkColors.page,
     },
+    // Without it the rest alert is inexact, and can be minutes late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
       "android.permission.ACCESS_BACKGROUND_LOCATION",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      // Google Play reserves it for alarm clocks and calendars.
+      "android.permission.USE_EXACT_ALARM",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
@@ -93,6 +101,14 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/images/notification-icon.png",
+        sounds: ["./assets/sounds/rest_done.wav", "./assets/sounds/rest_silent.wav"],
+        enableRemoteNotifications: false,
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],

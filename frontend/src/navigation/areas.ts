@@ -7,6 +7,7 @@ import { historyArea } from "./screens/history/area";
 import { homeArea } from "./screens/home/area";
 import { pointsArea } from "./screens/points/area";
 import { rankingArea } from "./screens/ranking/area";
+import { restArea } from "./screens/rest/area";
 import { settingsArea } from "./screens/settings/area";
 import { workoutArea } from "./screens/workout/area";
 
@@ -19,6 +20,7 @@ export const areas: Area[] = [
   homeArea,
   pointsArea,
   rankingArea,
+  restArea,
   settingsArea,
   workoutArea,
 ];

@@ -1,6 +1,7 @@
 import { authEffects } from "./authEffects";
 import { connectionEffects } from "./connectionEffects";
 import { persistenceEffects } from "./persistence/persistenceEffects";
+import { restEffects } from "./rest/restEffects";
 import { queueEffects } from "./session/queueEffects";
 import { timeoutEffects } from "./session/timeoutEffects";
 import type { Listen } from "./thunk";
@@ -12,4 +13,5 @@ export const effects: ((listen: Listen) => void)[] = [
   connectionEffects,
   queueEffects,
   timeoutEffects,
+  restEffects,
 ];

@@ -5,6 +5,9 @@ import { clockSlice } from "./clockSlice";
 import { connectionSlice } from "./connectionSlice";
 import { landedSlice } from "./landedSlice";
 import { deviceSlices } from "./persistence/savedSlices";
+import { restSettingsSlice } from "./rest/restSettingsSlice";
+import { restSlice } from "./rest/restSlice";
+import { restStatusSlice } from "./rest/restStatusSlice";
 import { sessionSlice } from "./session/sessionSlice";
 import { deviceRestored, storageSlice } from "./storageSlice";
 
@@ -14,6 +17,9 @@ const combined = combineSlices(
   clockSlice,
   connectionSlice,
   landedSlice,
+  restSettingsSlice,
+  restSlice,
+  restStatusSlice,
   sessionSlice,
   storageSlice,
 );

@@ -1,6 +1,8 @@
 import type { z } from "zod";
 import { clockState } from "../clockSlice";
 import { landedState } from "../landedSlice";
+import { restSettings } from "../rest/restSettingsSlice";
+import { savedRest } from "../rest/restSlice";
 import { savedTraining } from "../session/sessionSlice";
 
 export interface SavedSlice {
@@ -15,10 +17,12 @@ export interface SavedSlice {
 /** Kept per member, also across a sign-out, and written together so that they always agree. */
 export const memberSlices: SavedSlice[] = [
   { name: "landed", version: 1, schema: landedState },
+  { name: "rest", version: 1, schema: savedRest },
   { name: "session", version: 1, schema: savedTraining },
 ];
 
 /** Kept for the phone, whoever is signed in. */
 export const deviceSlices: SavedSlice[] = [
   { name: "clock", version: 1, schema: clockState },
+  { name: "restSettings", version: 1, schema: restSettings },
 ];

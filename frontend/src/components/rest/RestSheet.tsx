@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from "react";
+import { haptics } from "../../device/haptics";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { restAlertId } from "../../store/rest/alertPlan";
+import {
+  canAdjust,
+  REST_STEP_SEC,
+  type Rest,
+  type RestDirection,
+} from "../../store/rest/restMachine";
+import {
+  restAdjusted,
+  restSkipped,
+  selectRest,
+} from "../../store/rest/restSlice";
+import {
+  selectRestStatus,
+  sheetClosed,
+} from "../../store/rest/restStatusSlice";
+import { describeNext } from "../../store/rest/restWording";
+import { spacing } from "../../theme";
+import { formatSigned } from "../../utils/format";
+import { BottomSheet } from "../BottomSheet";
+import { Button } from "../Button";
+import { Row, Stack } from "../Layout";
+import { Text } from "../Text";
+import { AlertStatus } from "./AlertStatus";
+import { RestClock } from "./RestClock";
+
+export function RestSheet(): ReactNode {
+  const dispatch = useAppDispatch();
+  const rest = useAppSelector(selectRest);
+  const isOpen = useAppSelector((state) => selectRestStatus(state).sheetIsOpen);
+  // The last rest stays drawn while the sheet slides away.
+  const [drawn, setDrawn] = useState(rest);
+  if (rest && rest !== drawn) setDrawn(rest);
+
+  return (
+    <BottomSheet
+      label="Rest timer"
+      visible={isOpen && rest !== null}
+      onClose={() => dispatch(sheetClosed())}
+    >
+      {drawn && (
+        <Stack gap={spacing.lg}>
+          <RestClock rest={drawn} />
+          <Text tone="secondary" align="center">
+            {describeNext(drawn)}
+          </Text>
+          <Row>
+            <StepButton rest={drawn} direction="shorter" />
+            <StepButton rest={drawn} direction="longer" />
+            <Button
+              grow
+              label={drawn.isOver ? "Close" : "Skip"}
+              onPress={() => dispatch(restSkipped())}
+            />
+          </Row>
+          {!drawn.isOver && (
+            <AlertStatus
+              alertId={restAlertId(drawn)}
+              deadlineMs={drawn.endsAtMs}
+            />
+          )}
+        </Stack>
+      )}
+    </BottomSheet>
+  );
+}
+
+interface StepProps {
+  rest: Rest;
+  direction: RestDirection;
+}
+
+function StepButton({ rest, direction }: StepProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const stepSec = direction === "longer" ? REST_STEP_SEC : -REST_STEP_SEC;
+  return (
+    <Button
+      grow
+      variant="outline"
+      label={`${formatSigned(stepSec)} s`}
+      disabled={!canAdjust(rest, direction)}
+      onPress={() => {
+        dispatch(restAdjusted(direction));
+        haptics.select();
+      }}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+/** Rejects if the work has not settled in time. The work itself goes on. */
+export function withTimeout<Result>(
+  work: Promise<Result>,
+  limitMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No answer within ${limitMs} ms`)),
+      limitMs,
+    );
+    void work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
