@@ -107,7 +107,10 @@ const config: ExpoConfig = {
       "expo-notifications",
       {
         icon: "./assets/images/notification-icon.png",
-        sounds: ["./assets/sounds/rest_done.wav", "./assets/sounds/rest_silent.wav"],
+        sounds: [
+          "./assets/sounds/rest_done.wav",
+          "./assets/sounds/rest_silent.wav",
+        ],
         enableRemoteNotifications: false,
       },
     ],

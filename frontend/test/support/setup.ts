@@ -1,9 +1,13 @@
 import { configure } from "@testing-library/react-native";
 import { stopServer } from "./gym";
+import { audio } from "./phone/audio";
 import { camera } from "./phone/camera";
+import { hardware } from "./phone/hardware";
 import { location } from "./phone/location";
 import { installNetwork, network } from "./phone/network";
+import { notifications } from "./phone/notifications";
 import { storage } from "./phone/storage";
+import { system } from "./phone/system";
 
 // Only the phone's operating system is replaced; the app, its store and the server are real.
 jest.mock(
@@ -18,10 +22,14 @@ jest.mock(
       ...props,
     }),
 );
+jest.mock("expo-audio", () => require("./phone/audio").expoAudio);
 jest.mock("expo-camera", () => require("./phone/camera").expoCamera);
 jest.mock("expo-constants", () => ({
   get expoConfig() {
-    return { extra: { serverUrl: require("./phone/network").network.origin } };
+    return {
+      android: { package: "org.gymcheck.workout" },
+      extra: { serverUrl: require("./phone/network").network.origin },
+    };
   },
 }));
 jest.mock("expo-crypto", () => ({
@@ -35,8 +43,14 @@ jest.mock("expo-glass-effect", () => ({
   isLiquidGlassAvailable: () => false,
   isGlassEffectAPIAvailable: () => false,
 }));
+jest.mock("expo-haptics", () => require("./phone/hardware").expoHaptics);
+jest.mock("expo-keep-awake", () => require("./phone/hardware").expoKeepAwake);
 jest.mock("expo-location", () => require("./phone/location").expoLocation);
 jest.mock("expo-network", () => require("./phone/network").expoNetwork);
+jest.mock(
+  "expo-notifications",
+  () => require("./phone/notifications").expoNotifications,
+);
 jest.mock("expo-secure-store", () => require("./phone/storage").secureStore);
 // It needs the worklet runtime of a real UI thread.
 jest.mock(
@@ -62,7 +76,17 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => {
   // Replies from the real server arrive when they do, not inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  for (const part of [camera, location, network, storage]) part.reset();
+  for (const part of [
+    audio,
+    camera,
+    hardware,
+    location,
+    network,
+    notifications,
+    storage,
+    system,
+  ])
+    part.reset();
 });
 
 afterAll(stopServer);

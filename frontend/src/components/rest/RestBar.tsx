@@ -20,7 +20,9 @@ const HEIGHT = 60;
 function selectIsAtRisk(root: RootState, rest: Rest | null): boolean {
   if (!rest || rest.isOver) return false;
   const state = selectAlertState(root, restAlertId(rest));
-  return state !== "set" && state !== "setting" && !ALERT_WARNINGS[state].isMild;
+  return (
+    state !== "set" && state !== "setting" && !ALERT_WARNINGS[state].isMild
+  );
 }
 
 /** The minimised timer. It takes its own room in the layout, so it covers nothing. */

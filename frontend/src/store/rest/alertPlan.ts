@@ -2,7 +2,10 @@ import { TIMEOUT_REMINDER_LEAD_MS } from "@gym-check/common";
 import { createSelector } from "@reduxjs/toolkit";
 import { ALERT_ID_PREFIX, type PlannedAlert } from "../../device/alerts/types";
 import type { RootState } from "../rootReducer";
-import { selectOpenSession, selectTimeoutAtPhoneMs } from "../session/selectors";
+import {
+  selectOpenSession,
+  selectTimeoutAtPhoneMs,
+} from "../session/selectors";
 import type { Rest } from "./restMachine";
 import { selectRestSettings } from "./restSettingsSlice";
 import { selectRest } from "./restSlice";

@@ -50,7 +50,12 @@ export function restEffects(listen: Listen): void {
   });
 
   listen({
-    matcher: isAnyOf(sessionStarted, setDone, testRequested, restSettingsChanged),
+    matcher: isAnyOf(
+      sessionStarted,
+      setDone,
+      testRequested,
+      restSettingsChanged,
+    ),
     effect: () => runtime?.sync.inspect(),
   });
   listen({

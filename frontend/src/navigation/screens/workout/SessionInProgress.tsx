@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Screen, ScreenHeading, Stack } from "../../../components";
+import { RestBar } from "../../../components/rest/RestBar";
 import { useAppSelector } from "../../../store/hooks";
 import { selectOpenSession } from "../../../store/session/selectors";
 import { spacing } from "../../../theme";
@@ -26,6 +27,7 @@ export function SessionInProgress({
   return (
     <Screen
       scroll={false}
+      footer={<RestBar />}
       dock={!keyboardIsOpen && <FinishButton sessionId={sessionId} />}
     >
       <ExercisePage key={exerciseIndex} exerciseIndex={exerciseIndex} />
