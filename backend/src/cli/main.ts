@@ -32,6 +32,16 @@ program
     (await import("./recoverAdmin.ts")).recoverAdmin(email),
   );
 
+program
+  .command("check-ledger")
+  .description(
+    "compare points, standings and medals with the ledger, and the ledger with check-ins and workouts",
+  )
+  .option("--repair", "correct the differences")
+  .action(async (options: { repair?: boolean }) =>
+    (await import("./checkLedger.ts")).runLedgerCheck(options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,4 +1,10 @@
-import type { DayRange, LedgerLine, PointReason } from "@gym-check/common";
+import {
+  scoreOf,
+  type DayRange,
+  type LedgerLine,
+  type PointReason,
+  type Score,
+} from "@gym-check/common";
 import { sql, type Selectable } from "kysely";
 import type { Queries } from "../db/database.ts";
 import { precompiled } from "../db/precompiled.ts";
@@ -104,6 +110,19 @@ export function findEntriesOf(
   if (range)
     query = query.where("day", ">=", range.from).where("day", "<=", range.to);
   return query.orderBy("id").execute();
+}
+
+/** A member's score in a month, worked out from the ledger. */
+export async function sumRankedEntries(
+  db: Queries,
+  accountId: string,
+  month: string,
+): Promise<Score> {
+  const entries = await findEntriesOf(db, [accountId], {
+    from: `${month}-01`,
+    to: `${month}-31`,
+  });
+  return scoreOf(entries.filter((entry) => entry.ranked === 1));
 }
 
 export function findEntry(

@@ -5,26 +5,36 @@ import { addToTotal } from "./totals.ts";
 
 export type LedgerOwner = Pick<AccountRow, "id" | "status" | "points">;
 
-const OWNERS_PER_BATCH = 200;
-
 /** Every account, anonymous ones included, few enough at a time to hold their ledgers in memory. */
-export async function* ledgerOwnerBatches(
+export async function* accountIdBatches(
   db: Queries,
-): AsyncGenerator<LedgerOwner[]> {
+  size: number,
+): AsyncGenerator<string[]> {
   let afterId = "";
   for (;;) {
-    const owners = await db
+    const rows = await db
       .selectFrom("account")
-      .select(["id", "status", "points"])
+      .select("id")
       .where("id", ">", afterId)
       .orderBy("id")
-      .limit(OWNERS_PER_BATCH)
+      .limit(size)
       .execute();
-    const last = owners.at(-1);
+    const last = rows.at(-1);
     if (!last) return;
-    yield owners;
+    yield rows.map((row) => row.id);
     afterId = last.id;
   }
+}
+
+export function findLedgerOwners(
+  db: Queries,
+  ids: string[],
+): Promise<LedgerOwner[]> {
+  return db
+    .selectFrom("account")
+    .select(["id", "status", "points"])
+    .where("id", "in", ids)
+    .execute();
 }
 
 /** Hands points and medals to an anonymous row, without the typed text that could name their owner. */

@@ -220,3 +220,14 @@ export async function findFirstScoredMonth(
     .executeTakeFirst();
   return row?.month;
 }
+
+export function findMonthlyTotalsOf(
+  db: Queries,
+  accountIds: string[],
+): Promise<MonthlyTotalRow[]> {
+  return db
+    .selectFrom("monthlyTotal")
+    .selectAll()
+    .where("accountId", "in", accountIds)
+    .execute();
+}

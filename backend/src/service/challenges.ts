@@ -33,13 +33,19 @@ import {
   toLine,
 } from "../repository/entries.ts";
 import { readGym } from "../repository/gym.ts";
-import { ledgerOwnerBatches } from "../repository/ledgerOwner.ts";
+import {
+  accountIdBatches,
+  findLedgerOwners,
+} from "../repository/ledgerOwner.ts";
+import { deleteNotificationsAbout } from "../repository/notifications.ts";
 import { recordAwards } from "./awards.ts";
 import type { Context } from "./context.ts";
+import { notify } from "./notify.ts";
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from "./paging.ts";
 import { notFound, Refusal } from "./refusal.ts";
 import { takeBack } from "./voiding.ts";
 
+const ACCOUNTS_PER_BATCH = 200;
 const TERMS = ["metric", "target", "startsAt", "endsAt", "bonus"] as const;
 const startAndId = z.tuple([day, id]);
 
@@ -99,7 +105,8 @@ async function payEarlierActivity(
 ): Promise<void> {
   const goal = challengeGoal(challenge);
   const owed: { accountId: string; awards: Award[]; stepId: number }[] = [];
-  for await (const owners of ledgerOwnerBatches(tx)) {
+  for await (const batch of accountIdBatches(tx, ACCOUNTS_PER_BATCH)) {
+    const owners = await findLedgerOwners(tx, batch);
     const ids = owners
       .filter((owner) => owner.status !== "deleted")
       .map((owner) => owner.id);
@@ -150,6 +157,12 @@ async function setTerms(
   await payEarlierActivity(tx, challenge);
 }
 
+function describeTerms({ metric, target, bonus }: ChallengeContent): string {
+  const activity = metric === "checkins" ? "Check in" : "Finish a workout";
+  const days = target === 1 ? "once" : `on ${target} days`;
+  return `${activity} ${days}${bonus > 0 ? ` for ${bonus} points` : ""}.`;
+}
+
 export function createChallenge(
   ctx: Context,
   content: ChallengeContent,
@@ -157,6 +170,13 @@ export function createChallenge(
   return ctx.db.write(async (tx) => {
     const challenge = { ...content, id: randomUUID(), cancelledAt: null };
     await setTerms(tx, challenge, await gymToday(tx));
+    await notify(tx, {
+      to: "members",
+      category: "challenges",
+      title: `New challenge: ${challenge.title}`,
+      body: describeTerms(challenge),
+      subject: { type: "challenge", id: challenge.id },
+    });
     return forStaff(tx, challenge);
   });
 }
@@ -220,6 +240,7 @@ export function cancelChallenge(
     for (const bonus of await findChallengeBonuses(tx, challengeId)) {
       await takeBack(tx, bonus.id, "The gym cancelled this challenge");
     }
+    await deleteNotificationsAbout(tx, challengeId);
     return forStaff(tx, cancelled);
   });
 }

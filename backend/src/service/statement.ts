@@ -1,6 +1,7 @@
 import { day, type Entry, type StaffEntry } from "@gym-check/common";
 import { z } from "zod";
 import { findStatementPage } from "../repository/entries.ts";
+import { findWorkoutsWithCheckIn } from "../repository/ledgerSources.ts";
 import { requireAccount } from "./accounts.ts";
 import { toEntry } from "./awards.ts";
 import type { Context } from "./context.ts";
@@ -35,8 +36,34 @@ export async function readStaffStatement(
 ): Promise<Statement<StaffEntry>> {
   await requireAccount(ctx.db.read, accountId);
   const { entries, next } = await readStatement(ctx, accountId, cursor);
+  const sessionIds = entries.flatMap(({ reason, sourceId }) =>
+    reason === "workout" && sourceId ? sourceId : [],
+  );
+  const workouts = new Map<string | null, StaffEntry["workout"]>();
+  for (const {
+    id,
+    startedAt,
+    finishedAt,
+    doneSets,
+    checkedInAt,
+  } of await findWorkoutsWithCheckIn(ctx.db.read, sessionIds)) {
+    const durationSec = Math.round(
+      ((finishedAt ?? startedAt) - startedAt) / 1000,
+    );
+    workouts.set(id, {
+      durationSec,
+      doneSets,
+      checkedIn: checkedInAt !== null,
+    });
+  }
   return {
-    entries: entries.map((entry) => ({ ...entry, workout: null })),
+    entries: entries.map((entry) => ({
+      ...entry,
+      workout:
+        entry.reason === "workout"
+          ? (workouts.get(entry.sourceId) ?? null)
+          : null,
+    })),
     next,
   };
 }

@@ -2,15 +2,14 @@ import {
   bonusesLost,
   goalsOf,
   rangeCovering,
-  scoreOf,
   type Entry,
 } from "@gym-check/common";
 import type { Transaction } from "../db/database.ts";
 import { findChallengesDuring } from "../repository/challenges.ts";
 import {
-  findEntriesOf,
   findEntry,
   findLines,
+  sumRankedEntries,
   updateEntry,
   type EntryRow,
 } from "../repository/entries.ts";
@@ -21,7 +20,7 @@ import type { Context } from "./context.ts";
 import { closeDueMonths } from "./monthClose.ts";
 import { notFound, Refusal } from "./refusal.ts";
 
-export const BONUS_LOST = "No longer met after a correction";
+const BONUS_LOST = "No longer met after a correction";
 
 /** Takes an entry out of its owner's total, and out of its month unless that has closed. */
 export async function takeBack(
@@ -37,14 +36,10 @@ export async function takeBack(
   await addToTotal(tx, { accountId: row.accountId, amount: -row.amount });
   if (row.month > closedThrough) {
     await updateEntry(tx, entryId, { ranked: 0 });
-    const month = await findEntriesOf(tx, [row.accountId], {
-      from: `${row.month}-01`,
-      to: `${row.month}-31`,
-    });
     await saveScore(
       tx,
       row,
-      scoreOf(month.filter((entry) => entry.ranked === 1)),
+      await sumRankedEntries(tx, row.accountId, row.month),
     );
     await bumpRevision(tx, STANDINGS_REVISION);
   }
