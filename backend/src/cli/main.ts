@@ -25,6 +25,21 @@ program
   .action(async () => (await import("./demo.ts")).demo());
 
 program
+  .command("backup")
+  .description("write the whole gym to one file, while it stays open")
+  .argument("<file>", "the file to create")
+  .action(async (file: string) => (await import("./backup.ts")).backUpTo(file));
+
+program
+  .command("restore")
+  .description("load a backup into the database, SQLite or PostgreSQL")
+  .argument("<file>", "a file made by backup")
+  .option("--replace", "erase the gym that the database already holds")
+  .action(async (file: string, options: { replace?: boolean }) =>
+    (await import("./backup.ts")).restoreFrom(file, options),
+  );
+
+program
   .command("recover-admin")
   .description("print a new invite code for an admin who is locked out")
   .argument("<email>", "the admin's e-mail")

@@ -23,3 +23,31 @@ export async function bumpRevision(db: Queries, name: string): Promise<void> {
     )
     .execute();
 }
+
+export function listRevisions(
+  db: Queries,
+): Promise<{ name: string; value: number }[]> {
+  return db.selectFrom("revision").selectAll().execute();
+}
+
+/** Leaves every counter above both its present value and its value in `earlier`. */
+export async function raiseRevisionsPast(
+  db: Queries,
+  earlier: { name: string; value: number }[],
+): Promise<void> {
+  await db
+    .updateTable("revision")
+    .set((eb) => ({ value: eb("value", "+", 1) }))
+    .execute();
+  for (const { name, value } of earlier) {
+    await db
+      .insertInto("revision")
+      .values({ name, value: value + 1 })
+      .onConflict((conflict) =>
+        conflict
+          .column("name")
+          .doUpdateSet((eb) => ({ value: eb("revision.value", "+", value) })),
+      )
+      .execute();
+  }
+}
