@@ -18,13 +18,12 @@ function filesNamedIn(text) {
 async function storeCurrentVersion() {
   const cache = await caches.open(CACHE_NAME);
   const page = await fetch(PAGE_URL, { cache: "no-cache" });
-  // A Wi-Fi sign-in page also answers 200, but without the server's clock.
-  if (!page.ok || !page.headers.has("x-server-time")) return;
   const html = await page.clone().text();
-  const previousHtml = await (await cache.match(PAGE_URL))?.text();
-  if (html === previousHtml) return;
-
   const files = new Set(filesNamedIn(html));
+  // A Wi-Fi sign-in page also answers 200, but names none of the app's files.
+  if (!page.ok || files.size === 0) throw new Error("This is not the app");
+  if (html === (await (await cache.match(PAGE_URL))?.text())) return;
+
   for (const url of files) {
     await cache.add(url);
     if (!url.endsWith(".js")) continue;

@@ -1,5 +1,5 @@
 import { DAY_MS, SERVER_TIME_HEADER } from "@gym-check/common";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { selectUser } from "../../src/store/authSlice";
 import { acceptCredentials, signOut } from "../../src/store/authThunks";
 import { appForegrounded } from "../../src/store/connectionSlice";

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { tap } from "../support/actions";
 import { openApp } from "../support/app";
 import { openGym } from "../support/gym";
@@ -41,7 +41,12 @@ export async function openWorkoutTab(options?) {
   return app;
 }
 
-export const markDone = (number) => tap(`Set ${number} done`, "checkbox");
+/** Marks a set done, and skips the rest that follows. */
+export async function markDone(number) {
+  await tap(`Set ${number} done`, "checkbox");
+  await tap("Skip");
+  await waitFor(() => expect(screen.queryByText("Skip")).toBeNull());
+}
 
 export const weightField = (number) =>
   screen.getByLabelText(`Set ${number} weight in kg`);

@@ -55,7 +55,7 @@ test("a weight off the step is refused with the reason, at Done and at Finish", 
   await openWorkoutTab({ as: ana });
   await tap("Start workout");
   await fill("Set 1 weight in kg", "62,3");
-  await markDone(1);
+  await tap("Set 1 done", "checkbox");
   await sees("Weight goes in steps of 0.5 kg");
   expect(
     screen.getByRole("checkbox", { name: "Set 1 done" }),

@@ -7,6 +7,10 @@ interface State {
   session: Training;
 }
 
+interface StateWithClock extends State {
+  clock: { offsetMs: number };
+}
+
 /** A workout that has ended on this phone and that the server has not acknowledged. */
 export interface UnsyncedWorkout extends EndedSession {
   sheetName: string;
@@ -20,12 +24,15 @@ export function selectOpenSession(state: State): OpenSession | null {
   return state.session.open;
 }
 
-/** When the open session times out, on the phone's own clock, which is the one that its alarms follow. */
-export function selectTimeoutAtPhoneMs(
-  state: State & { clock: { offsetMs: number } },
-): number | null {
+/** On the phone's own clock, which is the one that its timers and alarms follow. */
+export function selectStartAtPhoneMs(state: StateWithClock): number | null {
   const { open } = state.session;
-  return open && open.startedAtMs + SESSION_TIMEOUT_MS - state.clock.offsetMs;
+  return open && open.startedAtMs - state.clock.offsetMs;
+}
+
+export function selectTimeoutAtPhoneMs(state: StateWithClock): number | null {
+  const startMs = selectStartAtPhoneMs(state);
+  return startMs === null ? null : startMs + SESSION_TIMEOUT_MS;
 }
 
 export function selectLastEnded(state: State): Training["lastEnded"] {

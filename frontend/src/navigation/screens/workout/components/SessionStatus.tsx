@@ -1,9 +1,12 @@
-import { type ReactNode, useEffect, useReducer } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Row, Text } from "../../../../components";
-import { serverNowMs } from "../../../../store/clockSlice";
-import { useAppSelector, useAppStore } from "../../../../store/hooks";
-import { selectOpenSession } from "../../../../store/session/selectors";
+import { useTickingNow } from "../../../../components/rest/useTickingNow";
+import { useAppSelector } from "../../../../store/hooks";
+import {
+  selectOpenSession,
+  selectStartAtPhoneMs,
+} from "../../../../store/session/selectors";
 import { radii, useColors } from "../../../../theme";
 import { formatClock, joinFacts } from "../../../../utils/format";
 import { RestSettingsButton } from "./RestSettingsButton";
@@ -19,22 +22,13 @@ export function SessionStatus(): ReactNode {
   );
 }
 
-/** Drawn from the start time, so ticks missed in a locked phone do not matter. */
 function ElapsedClock(): ReactNode {
-  const store = useAppStore();
   const name = useAppSelector((state) => selectOpenSession(state)?.sheetName);
-  const startedAtMs = useAppSelector(
-    (state) => selectOpenSession(state)?.startedAtMs ?? 0,
-  );
-  const readClock = (): number => serverNowMs(store.getState());
-  const [nowMs, tick] = useReducer(readClock, undefined, readClock);
-  useEffect(() => {
-    const timer = setInterval(tick, 1000);
-    return () => clearInterval(timer);
-  }, []);
+  const startedAtPhoneMs = useAppSelector(selectStartAtPhoneMs) ?? 0;
+  const nowMs = useTickingNow(startedAtPhoneMs);
   return (
     <Text variant="label" style={styles.clock}>
-      {joinFacts(name, formatClock((nowMs - startedAtMs) / 1000))}
+      {joinFacts(name, formatClock((nowMs - startedAtPhoneMs) / 1000))}
     </Text>
   );
 }
