@@ -2,6 +2,7 @@ import { serveAccounts } from "./accountRoutes.ts";
 import type { Api } from "./api.ts";
 import { serveAuth } from "./authRoutes.ts";
 import { serveEnrolment } from "./enrolmentRoutes.ts";
+import { serveCommunity } from "./communityRoutes.ts";
 import { serveGym } from "./gymRoutes.ts";
 import { serveMedia } from "./mediaRoutes.ts";
 import { serveMembers } from "./memberRoutes.ts";
@@ -15,6 +16,7 @@ export const controllers: ((api: Api) => void | Promise<void>)[] = [
   serveAccounts,
   serveAuth,
   serveEnrolment,
+  serveCommunity,
   serveGym,
   serveMedia,
   serveMembers,

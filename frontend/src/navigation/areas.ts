@@ -2,6 +2,7 @@ import type { Area } from "./area";
 import { authArea } from "./screens/auth/area";
 import { challengesArea } from "./screens/challenges/area";
 import { checkInArea } from "./screens/checkIn/area";
+import { communityArea } from "./screens/community/area";
 import { gymArea } from "./screens/gym/area";
 import { historyArea } from "./screens/history/area";
 import { homeArea } from "./screens/home/area";
@@ -15,6 +16,7 @@ export const areas: Area[] = [
   authArea,
   challengesArea,
   checkInArea,
+  communityArea,
   gymArea,
   historyArea,
   homeArea,
