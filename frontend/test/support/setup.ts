@@ -6,6 +6,7 @@ import { hardware } from "./phone/hardware";
 import { location } from "./phone/location";
 import { installNetwork, network } from "./phone/network";
 import { notifications } from "./phone/notifications";
+import { photos } from "./phone/photos";
 import { storage } from "./phone/storage";
 import { system } from "./phone/system";
 
@@ -45,6 +46,11 @@ jest.mock("expo-glass-effect", () => ({
 }));
 jest.mock("expo-haptics", () => require("./phone/hardware").expoHaptics);
 jest.mock("expo-keep-awake", () => require("./phone/hardware").expoKeepAwake);
+jest.mock(
+  "expo-image-manipulator",
+  () => require("./phone/photos").expoImageManipulator,
+);
+jest.mock("expo-image-picker", () => require("./phone/photos").expoImagePicker);
 jest.mock("expo-location", () => require("./phone/location").expoLocation);
 jest.mock("expo-network", () => require("./phone/network").expoNetwork);
 jest.mock(
