@@ -88,6 +88,7 @@ beforeEach(() => {
     hardware,
     location,
     network,
+    photos,
     notifications,
     storage,
     system,
