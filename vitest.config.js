@@ -1,11 +1,22 @@
 import { defineConfig } from "vitest/config";
 
-export default defineConfig({
+const project = (name, include, testTimeout) => ({
   test: {
-    include: ["{common,backend}/test/**/*.test.ts"],
+    name,
+    include: [include],
+    testTimeout,
+    hookTimeout: 60_000,
     // Far from any gym in the tests, so that a rule which reads the server's zone fails.
     env: { TZ: "Pacific/Kiritimati" },
-    testTimeout: 120_000,
-    hookTimeout: 60_000,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      project("server", "{common,backend}/test/**/*.test.ts", 120_000),
+      project("faults", "e2e/faults/*.test.ts", 900_000),
+      project("package", "e2e/package/*.test.ts", 1_200_000),
+    ],
   },
 });

@@ -19,7 +19,9 @@ function afterBuildingWeb(task) {
   };
 }
 
-const testServer = (args) => run("vitest", ["run", ...args]);
+const vitest = (project) => (args) =>
+  run("vitest", ["run", `--project=${project}`, ...args]);
+const testServer = vitest("server");
 const testApp = (args) => run("jest", args, { cwd: join(ROOT, "frontend") });
 
 export const tasks = {
@@ -49,8 +51,8 @@ export const tasks = {
   "test:browser": afterBuildingWeb((args) =>
     run("playwright", ["test", ...args]),
   ),
-  "test:package": () => node("--test", "e2e/package.test.ts"),
-  faults: (args) => node("e2e/faults/main.ts", ...args),
+  "test:package": vitest("package"),
+  faults: vitest("faults"),
   bench: (args) => node("bench/main.ts", ...args),
   screenshots: afterBuildingWeb(() => node("scripts/screenshots.ts")),
 
