@@ -13,5 +13,14 @@ interface Props {
 /** Always decoration: the control or the text beside it carries the name. */
 export function Icon({ name, size = 20, tone = "ink" }: Props): ReactNode {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
+  // The blank label keeps the glyph out of a name that is put together from a control's children.
+  return (
+    <Ionicons
+      aria-hidden
+      aria-label=" "
+      name={name}
+      size={size}
+      color={colors[tone]}
+    />
+  );
 }

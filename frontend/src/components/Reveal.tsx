@@ -1,22 +1,7 @@
 import type { ReactNode } from "react";
-import { Animated } from "react-native";
-import { usePresence } from "../hooks/usePresence";
+import Animated, { FadeInDown } from "react-native-reanimated";
 
-const RISE = 12;
-
-/** Lets news rise into place. It starts half visible, so it is readable even if the animation never runs. */
+/** Lets news rise into place. Reanimated skips the movement when the phone asks for reduced motion. */
 export function Reveal({ children }: { children: ReactNode }): ReactNode {
-  const { progress } = usePresence(true);
-  const between = (from: number, to: number): Animated.Node =>
-    progress.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
-  return (
-    <Animated.View
-      style={{
-        opacity: between(0.5, 1),
-        transform: [{ translateY: between(RISE, 0) }],
-      }}
-    >
-      {children}
-    </Animated.View>
-  );
+  return <Animated.View entering={FadeInDown}>{children}</Animated.View>;
 }

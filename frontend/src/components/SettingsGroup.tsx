@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { haptics } from "../device/haptics";
-import { spacing, useColors } from "../theme";
+import { spacing } from "../theme";
 import type { Action } from "./Button";
 import { Icon } from "./Icon";
 import { Divider, Stack } from "./Layout";
@@ -9,6 +9,7 @@ import { SectionLabel } from "./SectionLabel";
 import { Surface } from "./Surface";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+import { Toggle, type ToggleProps } from "./Toggle";
 
 interface GroupProps {
   title?: string;
@@ -75,32 +76,20 @@ export function ValueRow({
   );
 }
 
-interface SwitchProps extends Wording {
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
-
 export function SwitchRow({
   value,
   onChange,
   disabled,
   ...wording
-}: SwitchProps): ReactNode {
-  const colors = useColors();
-  const thumbColor = value ? colors.onInk : colors.onScrim;
+}: Wording & ToggleProps): ReactNode {
   return (
     <View style={styles.row}>
       <Words {...wording} />
-      <Switch
-        aria-label={wording.label}
+      <Toggle
+        label={wording.label}
         value={value}
         disabled={disabled}
-        trackColor={{ true: colors.ink, false: colors.outline }}
-        thumbColor={thumbColor}
-        // The web's switch has a colour of its own for a thumb that is on.
-        {...{ activeThumbColor: thumbColor }}
-        onValueChange={(next) => {
+        onChange={(next) => {
           haptics.select();
           onChange(next);
         }}

@@ -34,6 +34,7 @@ export function Skeleton({ rows = 4, height = 56 }: Props): ReactNode {
       accessible
       role="progressbar"
       aria-label="Loading"
+      aria-busy
       style={[styles.blocks, { opacity }]}
     >
       {Array.from({ length: rows }, (_, index) => (

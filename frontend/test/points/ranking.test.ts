@@ -1,0 +1,136 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { sees, tap } from "../support/actions";
+import { openApp } from "../support/app";
+import { openGym, setServerNow } from "../support/gym";
+import { FRIDAY_EVENING, giveSheet, openChallenge, train } from "./history";
+
+let gym, ana, hugo, tomas, eva;
+
+// March: Hugo 30 (hidden), Tomás 20, then Eva and Ana with 10 each, in that order.
+beforeEach(async () => {
+  gym = await openGym({ now: FRIDAY_EVENING });
+  hugo = await gym.addMember("Hugo", { displayMode: "hidden" });
+  tomas = await gym.addMember("Tomás", {
+    displayMode: "nickname",
+    nickname: "Tank",
+  });
+  eva = await gym.addMember("Eva", { lastName: "Lopes", displayMode: "full" });
+  ana = await gym.addMember("Ana");
+  for (const member of [hugo, tomas]) {
+    await train(member, await giveSheet(gym, member), "2027-03-10T10:00:00Z");
+  }
+  for (const member of [hugo, eva, ana]) await gym.checkIn(member);
+});
+
+async function openRankingAs(member) {
+  const app = await openApp({ as: member });
+  await app.navigate("Tabs", { screen: "Ranking" });
+  return app;
+}
+
+const place = (label) => screen.findByLabelText(label);
+
+test("Acceptance check 6: the ranking shows a member's nickname, and never their name", async () => {
+  await openRankingAs(ana);
+
+  await place("2nd, Tank, 20 points");
+  expect(screen.queryByText(/Tomás/)).toBeNull();
+});
+
+test("the own row is pinned with its tie explained, and a hidden member leaves a gap", async () => {
+  await openRankingAs(ana);
+
+  await place("4th, You, 10 points, Level with 3rd, who got there first");
+  await place("3rd, Eva Lopes, 10 points");
+  await sees("19 days left");
+  expect(screen.queryByLabelText(/^1st/)).toBeNull();
+});
+
+test.each([
+  [
+    "the gap to the next place",
+    () => eva,
+    "3rd, You, 10 points, 10 behind 2nd",
+  ],
+  [
+    "a hidden member their place",
+    () => hugo,
+    "1st, You, 30 points, In the lead · hidden from others",
+  ],
+  [
+    "a newcomer how to join",
+    () => gym.addMember("Nina"),
+    "You, 0 points, Check in to join the ranking",
+  ],
+])("the pinned row tells %s", async (_what, member, label) => {
+  await openRankingAs(await member());
+
+  expect(await place(label)).toBeOnTheScreen();
+});
+
+test("challenges show the member's progress", async () => {
+  await openChallenge(gym, { title: "Regular", target: 4 });
+  await openChallenge(gym, { title: "First step", bonus: 5 });
+
+  await openRankingAs(ana);
+
+  await sees("1 of 4 · +100");
+  await sees("Won · +5");
+  expect(
+    screen.getByRole("progressbar", { name: "Regular" }),
+  ).toHaveAccessibilityValue({ now: 25 });
+});
+
+test("on the morning of the 1st, medals are being counted", async () => {
+  await setServerNow("2027-04-01T12:00:00Z");
+
+  await openRankingAs(ana);
+
+  await sees("Medals are being counted. March closes at 12:00 today.");
+  expect(screen.queryByLabelText(/in March/)).toBeNull();
+});
+
+test("last month's medals are shown, and its final ranking is one tap away", async () => {
+  await setServerNow("2027-04-02T15:00:00Z");
+  await openRankingAs(ana);
+
+  await place("2nd in March: Tank");
+  await tap("Earlier month");
+
+  await sees("Final ranking");
+  await place("2nd, Tank, 20 points");
+  expect(screen.getByRole("button", { name: "Earlier month" })).toBeDisabled();
+  await tap("Later month");
+  await sees("28 days left");
+});
+
+test("a new medal is announced once, and stays in the profile", async () => {
+  await setServerNow("2027-04-02T15:00:00Z");
+  const first = await openApp({ as: hugo });
+  await sees("March 2027 medal");
+  await tap("Collect medal");
+  await waitFor(async () =>
+    expect((await hugo.call("listMedals")).medals[0].announced).toBe(true),
+  );
+  await first.kill();
+
+  const { navigate } = await openApp();
+  await screen.findByRole("button", { name: "30 points" });
+  expect(screen.queryByText("March 2027 medal")).toBeNull();
+  await navigate("Medals");
+  await sees("March 2027");
+  await navigate("Tabs", { screen: "Ranking" });
+  await place("1st in March: You");
+});
+
+test("staff see real names, hidden members and who to hand medals to", async () => {
+  await setServerNow("2027-04-02T15:00:00Z");
+  const { navigate } = await openApp({ as: await gym.addInstructor() });
+  await navigate("StaffRanking");
+
+  await place("1st in March: Hugo Silva (hidden)");
+  await tap("Earlier month");
+  await tap("2nd, Tomás Silva, 20 points");
+
+  expect(await sees("Wednesday 10 March")).toBeOnTheScreen();
+});
