@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { isTimeZone } from "../rules/calendar.ts";
-import { acknowledged, id, idParams, instant, text } from "./fields.ts";
+import {
+  acknowledged,
+  id,
+  idParams,
+  instant,
+  text,
+  wholeNumber,
+} from "./fields.ts";
 import { route } from "./route.ts";
 
 export const gymName = text("Gym name", 80);
@@ -23,14 +30,19 @@ export const gym = z.object({
 });
 export type Gym = z.infer<typeof gym>;
 
+function degrees(label: string, limit: number): z.ZodNumber {
+  const message = `${label} is a number from -${limit} to ${limit}`;
+  return z.number(message).min(-limit, message).max(limit, message);
+}
+
 export const gymChanges = z
   .strictObject({
     name: gymName,
     timeZone,
-    lat: z.number().min(-90).max(90).nullable(),
-    lng: z.number().min(-180).max(180).nullable(),
+    lat: degrees("Latitude", 90).nullable(),
+    lng: degrees("Longitude", 180).nullable(),
     requireLocation: z.boolean(),
-    maxCheckinDistanceM: z.int().min(10).max(100_000),
+    maxCheckinDistanceM: wholeNumber("The distance in metres", 10, 100_000),
   })
   .partial();
 export type GymChanges = z.infer<typeof gymChanges>;

@@ -54,6 +54,7 @@ export async function callRoute<R extends Route>(
       break;
     }
     await new Promise<void>((resolve) => setTimeout(resolve, delayMs));
+    if (caller.signal?.aborted) return { error: CANCELLED };
     result = await attempt(route, parts, caller);
   }
   return result as ApiResult<RouteResponse<R>>;

@@ -1,10 +1,10 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { authApi } from "../api/authApi";
-import { baseApi } from "../api/baseApi";
 import { gymApi } from "../api/gymApi";
 import { tokenRefused } from "../api/requestEvents";
 import { tokenStorage } from "../device/tokenStorage";
 import { accountDeleted, signedIn, signedOut } from "./authSlice";
+import { emptyCache } from "./persistence/cacheDocument";
 import { memberKeys } from "./persistence/keys";
 import type { Listen } from "./thunk";
 
@@ -40,7 +40,7 @@ export function authEffects(listen: Listen): void {
     matcher: isAnyOf(signedOut, accountDeleted),
     effect: async (action, { dispatch, getOriginalState, extra }) => {
       const { user } = getOriginalState().auth;
-      dispatch(baseApi.util.resetApiState());
+      dispatch(emptyCache());
       if (!user) return;
       const keys = memberKeys(user.id);
       // After a sign-out the saved slices stay, since they may hold a workout not yet sent.

@@ -13,6 +13,7 @@ import {
   networkChanged,
 } from "./connectionSlice";
 import { effects } from "./effects";
+import { emptyCache } from "./persistence/cacheDocument";
 import { openDocuments } from "./persistence/documents";
 import { rootReducer, type RootState } from "./rootReducer";
 import {
@@ -72,7 +73,7 @@ export function createAppStore(): AppStore {
       documents.close();
       listeners.clearListeners();
       for (const subscription of subscriptions) subscription.remove();
-      store.dispatch(baseApi.util.resetApiState());
+      store.dispatch(emptyCache());
     },
   };
 }

@@ -11,6 +11,8 @@ import { storage } from "./phone/storage";
 import { system } from "./phone/system";
 
 // Only the phone's operating system is replaced; the app, its store and the server are real.
+// Testing Library would count a hidden glyph as part of its button's name.
+jest.mock("@expo/vector-icons/Ionicons", () => "Icon");
 jest.mock(
   "@react-native-async-storage/async-storage",
   () => require("./phone/storage").asyncStorage,

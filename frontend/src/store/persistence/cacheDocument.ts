@@ -40,6 +40,16 @@ export function serializeCache(state: RootState): string {
   return `[${replies.join()}]`;
 }
 
+/** Also ends the reads under way, which would otherwise go on retrying. */
+export function emptyCache(): AppThunk {
+  return (dispatch) => {
+    for (const read of dispatch(baseApi.util.getRunningQueriesThunk())) {
+      read.abort();
+    }
+    dispatch(baseApi.util.resetApiState());
+  };
+}
+
 /** Replaces the cache. A reply that no longer fits the contract is dropped: the server has it. */
 export function restoreCache(text: string | null): AppThunk {
   return (dispatch) => {
@@ -47,7 +57,7 @@ export function restoreCache(text: string | null): AppThunk {
       ({ endpointName, value }) =>
         offlineEndpoints.get(endpointName)?.safeParse(value).success,
     );
-    dispatch(baseApi.util.resetApiState());
+    dispatch(emptyCache());
     // The base API's type knows none of the endpoints injected into it.
     dispatch(baseApi.util.upsertQueryEntries(replies as never[]));
   };

@@ -1,6 +1,6 @@
 import { isFulfilled, type UnknownAction } from "@reduxjs/toolkit";
 import { offlineEndpoints } from "../../api/endpoints";
-import { selectUser } from "../authSlice";
+import { selectUser, signedIn } from "../authSlice";
 import { deviceRestored } from "../storageSlice";
 import type { Listen } from "../thunk";
 import { serializeCache } from "./cacheDocument";
@@ -37,7 +37,8 @@ export function persistenceEffects(listen: Listen): void {
       const user = selectUser(state);
       if (!user) return;
       const keys = memberKeys(user.id);
-      if (slicesDiffer(memberSlices, state, before)) {
+      // Signing in always writes, which replaces a migrated or set-aside document.
+      if (signedIn.match(action) || slicesDiffer(memberSlices, state, before)) {
         documents.write(keys.slices, serializeSlices(memberSlices, state));
       }
       if (user !== selectUser(before)) {
