@@ -42,7 +42,7 @@ const DATABASE_REFUSALS: Record<DatabaseFault, Refusal> = {
   ),
 };
 
-function toRefusal(error: FastifyError): Refusal {
+export function toRefusal(error: Error & { statusCode?: number }): Refusal {
   if (error instanceof Refusal) return error;
   const status = error.statusCode ?? 500;
   if (status >= 400 && status < 500) {

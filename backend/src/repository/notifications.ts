@@ -16,6 +16,7 @@ import type { Tables } from "../db/tables/index.ts";
 
 /** With the actor's name as it is now. */
 export type NotificationRow = Selectable<Tables["notification"]> & {
+  role: Role | null;
   firstName: string | null;
   lastName: string | null;
   nickname: string | null;
@@ -41,7 +42,7 @@ function selectNotifications(
     .selectFrom("notification")
     .leftJoin("account", "account.id", "notification.actorId")
     .selectAll("notification")
-    .select(["firstName", "lastName", "nickname", "displayMode"]);
+    .select(["role", "firstName", "lastName", "nickname", "displayMode"]);
 }
 
 // What was sent to everyone before an account's first sign-in is not its news.

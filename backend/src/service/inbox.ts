@@ -1,6 +1,4 @@
 import {
-  displayName,
-  fullName,
   toInstant,
   type GymNotification,
   type RouteResponse,
@@ -19,6 +17,7 @@ import {
   type Reader,
 } from "../repository/notifications.ts";
 import type { Context } from "./context.ts";
+import { nameFor } from "./fellows.ts";
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from "./paging.ts";
 import { readNotifPrefs } from "./profile.ts";
 import { notFound } from "./refusal.ts";
@@ -26,12 +25,11 @@ import { notFound } from "./refusal.ts";
 type InboxPage = RouteResponse<typeof routes.listNotifications>;
 
 function titleFor(row: NotificationRow, reader: Reader): string {
-  const { firstName, lastName, nickname, displayMode } = row;
-  if (firstName === null || lastName === null || displayMode === null)
+  const { role, firstName, lastName, nickname, displayMode } = row;
+  if (!role || !displayMode || firstName === null || lastName === null)
     return row.title;
-  const actor = { firstName, lastName, nickname, displayMode };
-  const name = reader.role === "member" ? displayName(actor) : fullName(actor);
-  return `${name} ${row.title}`;
+  const actor = { role, firstName, lastName, nickname, displayMode };
+  return `${nameFor(reader, actor)} ${row.title}`;
 }
 
 function toNotification(row: NotificationRow, reader: Reader): GymNotification {

@@ -3,6 +3,7 @@ import type {
   NotificationSubject,
 } from "@gym-check/common";
 import type { Transaction } from "../db/database.ts";
+import { findBlocksInvolving } from "../repository/blocks.ts";
 import { insertNotification } from "../repository/notifications.ts";
 
 export interface NewNotification {
@@ -46,6 +47,10 @@ async function reachable(
   ids: readonly string[],
   actorId: string | undefined,
 ): Promise<string[]> {
-  const skipped = actorId ? [actorId] : [];
-  return [...new Set(ids).difference(new Set(skipped))];
+  const blocks = actorId ? await findBlocksInvolving(tx, [actorId]) : [];
+  const skipped = new Set([
+    actorId,
+    ...blocks.flatMap((block) => [block.blockerId, block.blockedId]),
+  ]);
+  return [...new Set(ids)].filter((id) => !skipped.has(id));
 }

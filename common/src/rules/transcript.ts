@@ -34,3 +34,12 @@ export function withMessages(
 export function newestSeq(messages: readonly ChatMessage[]): number {
   return messages.reduce((newest, { seq }) => Math.max(newest, seq), 0);
 }
+
+const PREVIEW_LENGTH = 80;
+
+/** A message in one short line, for a list or a notification. One without text is a clip. */
+export function messagePreview(text: string | null | undefined): string {
+  const characters = [...(text ?? "Audio message").replace(/\s+/g, " ")];
+  const ending = characters.length > PREVIEW_LENGTH ? "…" : "";
+  return characters.slice(0, PREVIEW_LENGTH).join("") + ending;
+}

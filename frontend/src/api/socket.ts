@@ -16,7 +16,7 @@ export type SocketEvent = ServerFrame | { type: "closed" };
 
 interface Link {
   token: string;
-  onSignedOut: () => void;
+  onSignedOut: () => Promise<void>;
   socket: WebSocket | null;
   ready: boolean;
   failures: number;
@@ -30,7 +30,7 @@ const listeners = new Set<(event: SocketEvent) => void>();
 /** Keeps a socket open for this token until the returned function is called. */
 export function connectSocket(
   token: string,
-  onSignedOut: () => void,
+  onSignedOut: () => Promise<void>,
 ): () => void {
   const own: Link = {
     token,
@@ -59,7 +59,7 @@ export function isSocketReady(): boolean {
 }
 
 /** Sends a frame that the server answers. Silence counts as a lost connection. */
-export function sendFrame(frame: ClientFrame): boolean {
+export function sendToSocket(frame: ClientFrame): boolean {
   if (!link?.ready) return false;
   transmit(link, frame);
   return true;
@@ -68,7 +68,7 @@ export function sendFrame(frame: ClientFrame): boolean {
 /** Skips the backoff, or checks a socket that may have died while the app slept. */
 export function wakeSocket(): void {
   if (link && !link.socket) open(link);
-  else sendFrame({ type: "ping" });
+  else sendToSocket({ type: "ping" });
 }
 
 /** Doubles with each failure; the jitter spreads out a whole gym after a restart. */
@@ -85,7 +85,7 @@ function open(own: Link): void {
   socket.onmessage = ({ data }) => receive(own, data);
   socket.onclose = ({ code }) => {
     retry(own);
-    if (code === SOCKET_CLOSE.signedOut) own.onSignedOut();
+    if (code === SOCKET_CLOSE.signedOut) void own.onSignedOut();
   };
 }
 

@@ -4,6 +4,7 @@ import { audio } from "./phone/audio";
 import { camera } from "./phone/camera";
 import { hardware } from "./phone/hardware";
 import { location } from "./phone/location";
+import { microphone } from "./phone/microphone";
 import { installNetwork, network } from "./phone/network";
 import { notifications } from "./phone/notifications";
 import { photos } from "./phone/photos";
@@ -25,7 +26,10 @@ jest.mock(
       ...props,
     }),
 );
-jest.mock("expo-audio", () => require("./phone/audio").expoAudio);
+jest.mock("expo-audio", () => ({
+  ...require("./phone/audio").expoAudio,
+  ...require("./phone/microphone").expoAudioClips,
+}));
 jest.mock("expo-camera", () => require("./phone/camera").expoCamera);
 jest.mock("expo-constants", () => ({
   get expoConfig() {
@@ -38,6 +42,10 @@ jest.mock("expo-constants", () => ({
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
+jest.mock(
+  "expo-file-system",
+  () => require("./phone/microphone").expoFileSystem,
+);
 jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
@@ -89,6 +97,7 @@ beforeEach(() => {
     camera,
     hardware,
     location,
+    microphone,
     network,
     photos,
     notifications,

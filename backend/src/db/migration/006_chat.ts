@@ -26,7 +26,9 @@ export const chat: Migration = async (db, { sequenceType, sequence }) => {
     .addColumn("seq", "integer", required)
     .addColumn("author_id", "text", mentions("account"))
     .addColumn("text", "text")
-    .addColumn("media_id", "text")
+    .addColumn("media_id", "text", (column) =>
+      column.references("media.id").onDelete("cascade"),
+    )
     .addColumn("at", "bigint", required)
     .addUniqueConstraint("uq_chat_message_seq", ["thread_id", "seq"])
     .execute();

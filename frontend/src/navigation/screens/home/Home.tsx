@@ -17,6 +17,7 @@ import { SetAsideWorkouts } from "../../../components/SetAsideWorkouts";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { useToday } from "../../../hooks/useToday";
 import { formatSigned, joinFacts } from "../../../utils/format";
+import { NotificationBell } from "../notifications/NotificationBell";
 import { MedalAnnouncement } from "../ranking/components/MedalAnnouncement";
 import { PointsPanel } from "./components/PointsPanel";
 import { Streak } from "./components/Streak";
@@ -33,6 +34,7 @@ export function Home(): ReactNode {
     <Screen back={false} onRefresh={() => void refetch()}>
       <Row>
         <Streak weeks={summary?.weekStreak} />
+        <NotificationBell />
         <RoundButton
           icon="person-outline"
           label="Profile and settings"

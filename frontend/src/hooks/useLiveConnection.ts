@@ -1,0 +1,39 @@
+import { routes } from "@gym-check/common";
+import { useEffect } from "react";
+import { baseApi } from "../api/baseApi";
+import { sendRequest } from "../api/sendRequest";
+import { connectSocket, wakeSocket } from "../api/socket";
+import type { Tag } from "../api/tags";
+import { selectToken } from "../store/authSlice";
+import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { useIsForeground } from "./useIsForeground";
+import { useIsOnline } from "./useIsOnline";
+import { useSocketFrame } from "./useSocketFrame";
+
+/** Keeps the signed-in account's socket open, and refreshes what its frames make stale. */
+export function useLiveConnection(): void {
+  const dispatch = useAppDispatch();
+  const token = useAppSelector(selectToken);
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (!token) return undefined;
+    // The next request's 401 signs the app out. Deleting the account also closes the
+    // socket, and its reply must arrive first, because that is what wipes the phone.
+    return connectSocket(token, async () => {
+      await Promise.all(dispatch(baseApi.util.getRunningMutationsThunk()));
+      await dispatch(sendRequest(routes.getMe, undefined));
+    });
+  }, [dispatch, token]);
+
+  useEffect(() => {
+    if (isOnline && isForeground) wakeSocket();
+  }, [isOnline, isForeground]);
+
+  const refresh = (...tags: Tag[]): void =>
+    void dispatch(baseApi.util.invalidateTags(tags));
+  useSocketFrame("ready", () => refresh("Threads", "Notifications"));
+  useSocketFrame("message.new", () => refresh("Threads", "Notifications"));
+  useSocketFrame("thread.read", () => refresh("Threads", "Notifications"));
+}

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from "react";
+import { isSocketReady, onSocketEvent } from "../api/socket";
+
+export function useSocketReady(): boolean {
+  return useSyncExternalStore(onSocketEvent, isSocketReady);
+}
