@@ -6,7 +6,7 @@ import { signIn } from "./browser.ts";
 export { expect };
 
 /** Collects what no screen may ever do: throw, break the content policy, or call another origin. */
-export function watchForFaults(context, origin) {
+function watchForFaults(context, origin) {
   const faults = [];
   context.on("request", (request) => {
     const url = request.url();

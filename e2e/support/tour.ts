@@ -8,7 +8,7 @@ const sampleAccount = (name) => ({
   password: "demo-password",
 });
 
-export const SAMPLE_PEOPLE = {
+const SAMPLE_PEOPLE = {
   member: sampleAccount("ana"),
   instructor: sampleAccount("ivo"),
   admin: sampleAccount("olga"),

@@ -26,7 +26,7 @@ export interface Database extends Pick<
   subscribe(listener: Listener): () => void;
 }
 
-export async function openEngine(location: DatabaseLocation): Promise<Engine> {
+async function openEngine(location: DatabaseLocation): Promise<Engine> {
   if (location.engine === "sqlite") return openSqlite(location.path);
   const { openPostgres } = await import("./postgres.ts");
   return openPostgres(location.url);

@@ -4,7 +4,7 @@ import { engineColumns, primaryKey } from "./columns.ts";
 import type { Engine, Queries } from "./engine.ts";
 import { migrations } from "./migration/index.ts";
 
-export async function appliedMigrations(
+async function appliedMigrations(
   db: Queries,
   engine: Engine["name"],
 ): Promise<string[]> {

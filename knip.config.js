@@ -1,0 +1,23 @@
+export default {
+  include: ["cycles"],
+  rules: { cycles: "error" },
+  // Programs of the system, and one that scripts/tasks.js starts by name.
+  ignoreBinaries: ["micromamba", "prlimit"],
+  ignoreDependencies: ["prettier"],
+  workspaces: {
+    ".": {
+      entry: ["bench/*.ts", "e2e/screens/*.ts", "scripts/*.ts"],
+      // The bundled server loads these from the installed package.
+      ignoreDependencies: ["@node-rs/argon2", "better-sqlite3"],
+    },
+    backend: {
+      entry: [
+        "src/cli/main.ts",
+        "reception/reception.js",
+        "test/support/movableClock.js",
+      ],
+    },
+    common: { includeEntryExports: true, ignoreExportsUsedInFile: true },
+    frontend: { entry: ["public/sw.js"] },
+  },
+};
