@@ -1,5 +1,4 @@
 export default {
-  include: ["cycles"],
   rules: { cycles: "error" },
   // Programs of the system, and one that scripts/tasks.js starts by name.
   ignoreBinaries: ["micromamba", "prlimit"],

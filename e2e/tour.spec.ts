@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { PHONE } from "./support/browser.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { areas, visit } from "./support/tour.ts";
+import { areas, SAMPLE_SERVER, visit } from "./support/tour.ts";
 
 const NARROW = { width: 320, height: 568 };
 const STANDARDS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
@@ -34,14 +34,7 @@ function findLayoutFaults() {
   return faults;
 }
 
-test.use({
-  serverOptions: {
-    command: "demo",
-    now: "2027-03-12T18:30:00Z",
-    env: { TZ: "UTC" },
-  },
-  timezoneId: "UTC",
-});
+test.use({ serverOptions: SAMPLE_SERVER, timezoneId: "UTC" });
 
 for (const { area, stops } of areas) {
   test(`${area}: every screen passes axe in light and dark, fits 320 points and has large targets`, async ({

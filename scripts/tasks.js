@@ -63,6 +63,7 @@ export const tasks = {
     for (const project of ["common", "backend", "frontend"])
       await run("tsc", ["-p", project]);
     await run("knip", []);
+    await run("knip", ["--cycles"]);
   },
 
   "build:web": buildWeb,

@@ -3,6 +3,13 @@ import { basename } from "node:path";
 
 const screensDir = new URL("../screens/", import.meta.url);
 
+/** The sample gym on a Friday evening, so that every run sees the same screens. */
+export const SAMPLE_SERVER = {
+  command: "demo",
+  now: "2027-03-12T18:30:00Z",
+  env: { TZ: "UTC" },
+};
+
 const sampleAccount = (name) => ({
   email: `${name}@example.com`,
   password: "demo-password",
