@@ -196,3 +196,18 @@ test("with no sheet, the tab says to ask the instructor", async () => {
   await sees(/Ask your instructor for a workout sheet/);
   expect(screen.getByRole("button", { name: "Ask in chat" })).toBeEnabled();
 });
+
+test("a finish that alone cannot get through backs off, although the server answers all else", async () => {
+  const { ana } = await openTrainingGym();
+  await openWorkoutTab({ as: ana });
+  await tap("Start workout");
+  await markDone(1);
+  network.intercept = ({ method }, forward) =>
+    method === "PUT" ? new Response("Bad gateway", { status: 502 }) : forward();
+  await tap("Finish Workout");
+  await new Promise((resolve) => setTimeout(resolve, 3000));
+  const tries = network.requests.filter(({ method }) => method === "PUT");
+  expect(tries.length).toBeLessThanOrEqual(4);
+  network.intercept = undefined;
+  await sees("+20 points");
+});

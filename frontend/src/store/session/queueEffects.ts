@@ -5,7 +5,11 @@ import { baseApi } from "../../api/baseApi";
 import { sendRequest } from "../../api/sendRequest";
 import type { Tag } from "../../api/tags";
 import { accountDeleted, signedIn, signedOut } from "../authSlice";
-import { appForegrounded, reconnected } from "../connectionSlice";
+import {
+  appForegrounded,
+  networkChanged,
+  reconnected,
+} from "../connectionSlice";
 import type { RootState } from "../rootReducer";
 import {
   type AppDispatch,
@@ -36,7 +40,7 @@ const CHANGED_BY_AN_ENDING: Tag[] = [
 ];
 
 const isWorthTryingNow = isAnyOf(
-  reconnected,
+  networkChanged,
   appForegrounded,
   isSessionClosed,
   retryRequested,
@@ -77,6 +81,7 @@ async function runQueue(api: Listener): Promise<void> {
   const waitingItem = (): QueueItem | undefined =>
     nextToSend(api.getState().session.queue);
   let failures = 0;
+  let justReconnected = false;
   for (;;) {
     const item = waitingItem();
     if (!item) {
@@ -95,11 +100,17 @@ async function runQueue(api: Listener): Promise<void> {
     if (verdict === "pause") return;
     if (verdict === "retry") {
       failures += 1;
+      // Where only this request fails, each failure is followed by a reconnection: heeding all would spin.
+      const wakes = justReconnected
+        ? isWorthTryingNow
+        : isAnyOf(isWorthTryingNow, reconnected);
       const delayMs = retryDelayMs(failures, Math.random());
-      await waitAtMost(delayMs, api.take(isWorthTryingNow));
+      const cause = await waitAtMost(delayMs, api.take(wakes));
+      justReconnected = reconnected.match(cause?.[0]);
       continue;
     }
     failures = 0;
+    justReconnected = false;
     const { revision } = item;
     // A refused discard holds no sets, so there is nothing to set aside.
     if (error && item.change.kind !== "discard") {

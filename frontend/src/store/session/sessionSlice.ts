@@ -99,8 +99,10 @@ function requeue(
   if (!item || item.refusal === null) return;
   const { change } = item;
   if (change.kind !== "finish" && change.kind !== "abandon") return;
+  const kind = amendment.kind ?? change.kind;
+  if (state.lastEnded?.sessionId === sessionId) state.lastEnded.kind = kind;
   state.queue = withChange(state.queue, sessionId, {
-    kind: amendment.kind ?? change.kind,
+    kind,
     body: {
       ...change.body,
       distanceM: amendment.distanceM ?? change.body.distanceM,

@@ -1,14 +1,14 @@
 /** Waits for `event`, or for `limitMs`. Unlike a listener's own timeout, it leaves no timer behind. */
-export async function waitAtMost(
+export async function waitAtMost<Result>(
   limitMs: number,
-  event: Promise<unknown>,
-): Promise<void> {
+  event: Promise<Result>,
+): Promise<Result | undefined> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const limit = new Promise<void>((resolve) => {
-    timer = setTimeout(resolve, limitMs);
+  const limit = new Promise<undefined>((resolve) => {
+    timer = setTimeout(() => resolve(undefined), limitMs);
   });
   try {
-    await Promise.race([event, limit]);
+    return await Promise.race([event, limit]);
   } finally {
     clearTimeout(timer);
   }

@@ -45,7 +45,7 @@ export function FinishedScreen({
     );
   }
 
-  const isAbandoned = (queued ?? ended).kind === "abandon";
+  const isAbandoned = ended.kind === "abandon";
   const reason = outcome?.noPointsReason ?? (isAbandoned && "abandoned");
   const doneCount = body.sets.filter((set) => set.done).length;
   const text = `Finished ${sheetName}: ${formatCount(doneCount, "set")} done.`;
