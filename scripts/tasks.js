@@ -60,7 +60,7 @@ export const tasks = {
   async lint() {
     await run("prettier", ["--check", "."]);
     await run("eslint", ["--max-warnings=0", "."]);
-    for (const project of ["common", "backend", "frontend"])
+    for (const project of ["common", "backend", "frontend", "bench"])
       await run("tsc", ["-p", project]);
     await run("knip", []);
     await run("knip", ["--cycles"]);
