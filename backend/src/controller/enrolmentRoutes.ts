@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES, routes } from "@gym-check/common";
+import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES, routes } from "@gym-check/common";
 import {
   issueFirstInviteCode,
   listManagedMembers,
@@ -10,11 +10,7 @@ import { readUpload } from "./upload.ts";
 // The CSV libraries are loaded on first use, since most runs of the server never need them.
 export function serveEnrolment({ on, ctx }: Api): void {
   on(routes.importMembers, async ({ request, query }) => {
-    const bytes = await readUpload(
-      request,
-      MAX_IMPORT_BYTES,
-      "The file is over 10 MB. Remove the columns that are not needed, or split it",
-    );
+    const bytes = await readUpload(request, MAX_IMPORT_BYTES, IMPORT_TOO_LARGE);
     const { importMembers } = await import("../service/enrolment/import.ts");
     return importMembers(ctx, bytes, { preview: query.preview === "true" });
   });

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_BYTES } from "@gym-check/common";
 import { parse } from "csv-parse/sync";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { openGym } from "../support/gym.ts";
 import { allPages, importCsv, inventedMembers } from "./support.ts";

@@ -5,6 +5,8 @@ import { account, email, firstName, lastName } from "./user.ts";
 
 export const MAX_IMPORT_ROWS = 50_000;
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const IMPORT_TOO_LARGE =
+  "The file is over 10 MB. Remove the columns that are not needed, or split it";
 
 const externalId = text("External id", 100);
 const externalIdParams = z.object({ externalId });

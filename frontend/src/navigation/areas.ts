@@ -1,4 +1,6 @@
 import type { Area } from "./area";
+import { accountsArea } from "./screens/accounts/area";
+import { assessmentsArea } from "./screens/assessments/area";
 import { authArea } from "./screens/auth/area";
 import { challengesArea } from "./screens/challenges/area";
 import { chatArea } from "./screens/chat/area";
@@ -13,9 +15,13 @@ import { pointsArea } from "./screens/points/area";
 import { rankingArea } from "./screens/ranking/area";
 import { restArea } from "./screens/rest/area";
 import { settingsArea } from "./screens/settings/area";
+import { sheetsArea } from "./screens/sheets/area";
+import { staffArea } from "./screens/staff/area";
 import { workoutArea } from "./screens/workout/area";
 
 export const areas: Area[] = [
+  accountsArea,
+  assessmentsArea,
   authArea,
   challengesArea,
   chatArea,
@@ -30,5 +36,7 @@ export const areas: Area[] = [
   rankingArea,
   restArea,
   settingsArea,
+  sheetsArea,
+  staffArea,
   workoutArea,
 ];

@@ -2,6 +2,7 @@ import { configure } from "@testing-library/react-native";
 import { stopServer } from "./gym";
 import { audio } from "./phone/audio";
 import { camera } from "./phone/camera";
+import { files } from "./phone/files";
 import { hardware } from "./phone/hardware";
 import { location } from "./phone/location";
 import { microphone } from "./phone/microphone";
@@ -43,6 +44,10 @@ jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
 jest.mock(
+  "expo-document-picker",
+  () => require("./phone/files").expoDocumentPicker,
+);
+jest.mock(
   "expo-file-system",
   () => require("./phone/microphone").expoFileSystem,
 );
@@ -68,6 +73,7 @@ jest.mock(
   () => require("./phone/notifications").expoNotifications,
 );
 jest.mock("expo-secure-store", () => require("./phone/storage").secureStore);
+jest.mock("expo-sharing", () => require("./phone/files").expoSharing);
 // It needs the worklet runtime of a real UI thread.
 jest.mock(
   "react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings",
@@ -95,6 +101,7 @@ beforeEach(() => {
   for (const part of [
     audio,
     camera,
+    files,
     hardware,
     location,
     microphone,
