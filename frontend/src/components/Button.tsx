@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   regular: { minHeight: 54, borderRadius: radii.button },
-  small: { borderRadius: radii.row },
+  small: { borderRadius: radii.row, paddingHorizontal: spacing.lg },
   grow: { flex: 1 },
   bordered: { borderWidth: 1.5 },
   dashed: { borderStyle: "dashed", minHeight: 48 },

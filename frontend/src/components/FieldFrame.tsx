@@ -14,6 +14,7 @@ export interface FieldWording {
 export function useFieldBox(error?: string): TextStyle {
   const colors = useColors();
   return {
+    fontFamily: typeScale.input.fontFamily,
     fontSize: typeScale.input.fontSize,
     color: colors.ink,
     backgroundColor: colors.card,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../theme";
-import { Row, Stack } from "./Layout";
+import { Stack } from "./Layout";
 import { Text } from "./Text";
 
 export interface Metric {
@@ -16,17 +16,22 @@ interface Props {
 
 export function Metrics({ items, large }: Props): ReactNode {
   return (
-    <Row wrap style={styles.row}>
+    <View style={styles.row}>
       {items.map(({ label, value }) => (
         <Stack key={label} gap={2} accessible>
           <Text variant={large ? "label" : "caption"}>{label}</Text>
           <Text variant={large ? "stat" : "metric"}>{value}</Text>
         </Stack>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 28, rowGap: spacing.md },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 28,
+    rowGap: spacing.md,
+  },
 });

@@ -57,53 +57,56 @@ export function PagedList<Page, Item>({
   }
 
   return (
-    <FlatList
-      tabIndex={0}
-      data={items}
-      inverted={inverted && items.length > 0}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => <>{renderItem(item, index, items)}</>}
-      initialNumToRender={20}
-      keyboardShouldPersistTaps="handled"
-      refreshing={refreshing}
-      onRefresh={inverted ? undefined : () => void refresh()}
-      onEndReached={query.error ? undefined : loadMore}
-      onEndReachedThreshold={0.5}
-      style={styles.list}
-      contentContainerStyle={[styles.content, { gap }]}
-      ListHeaderComponent={
-        <Stack>
-          {header}
-          <StaleNotice query={query} />
-        </Stack>
-      }
-      ListEmptyComponent={
-        <View style={styles.empty}>
-          {query.data ? empty : <MissingData query={query} />}
-        </View>
-      }
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Button
-            variant="plain"
-            size="small"
-            label="Show more"
-            busy={query.isFetching}
-            onPress={loadMore}
-          />
-        ) : undefined
-      }
-    />
+    <View style={styles.list}>
+      <FlatList
+        tabIndex={0}
+        data={items}
+        inverted={inverted && items.length > 0}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => <>{renderItem(item, index, items)}</>}
+        initialNumToRender={20}
+        keyboardShouldPersistTaps="handled"
+        refreshing={refreshing}
+        onRefresh={inverted ? undefined : () => void refresh()}
+        onEndReached={query.error ? undefined : loadMore}
+        onEndReachedThreshold={0.5}
+        contentContainerStyle={[styles.content, { gap }]}
+        ListHeaderComponent={
+          <Stack style={Boolean(header) && styles.header}>
+            {header}
+            <StaleNotice query={query} />
+          </Stack>
+        }
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            {query.data ? empty : <MissingData query={query} />}
+          </View>
+        }
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              variant="plain"
+              size="small"
+              label="Show more"
+              busy={query.isFetching}
+              onPress={loadMore}
+            />
+          ) : undefined
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Reaches over the screen's gutter, so that the scroll bar sits at the edge.
+  // Reaches over the screen's gutter, so that the scroll bar sits at the edge. Not on the
+  // list itself: with pull to refresh, the web applies a list's style twice.
   list: { flex: 1, marginHorizontal: -spacing.gutter },
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.section,
   },
+  header: { paddingBottom: spacing.xs },
   empty: { flexGrow: 1 },
 });

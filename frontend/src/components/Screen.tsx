@@ -6,6 +6,7 @@ import {
   RefreshControl,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -60,7 +61,10 @@ export function Screen({
 }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const windowHeight = useWindowDimensions().height;
+  // The keyboard is placed from the window's top, and a banner or an iOS sheet starts the screen lower.
+  const [topOffset, setTopOffset] = useState(0);
   const goBack = useBackAction(back);
   const column = [
     styles.column,
@@ -75,18 +79,27 @@ export function Screen({
   );
   return (
     <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setTopOffset(
+          Math.max(0, windowHeight - layout.height - (tabBarHeight ?? 0)),
+        )
+      }
       style={[
         styles.fill,
         {
           backgroundColor: colors.page,
           paddingTop: insets.top,
-          paddingBottom: aboveTabBar ? 0 : insets.bottom,
+          paddingBottom: tabBarHeight === undefined ? insets.bottom : 0,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
       ]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={topOffset}
+        style={styles.fill}
+      >
         {goBack && (
           <View style={[column, styles.floatingAnchor]}>
             <Row spread style={styles.floating}>

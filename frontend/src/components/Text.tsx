@@ -13,6 +13,7 @@ const QUIET_VARIANTS: TextVariant[] = ["label", "micro", "caption"];
 
 /** Numbers this large are already legible, and would leave the screen if they grew. */
 const HERO_SIZE = 60;
+const PAGE_HEADING_SIZE = 24;
 
 export function Text({
   variant = "body",
@@ -24,10 +25,14 @@ export function Text({
 }: Props): ReactNode {
   const colors = useColors();
   const type = typeScale[variant];
+  const size = type.fontSize ?? 0;
   return (
     <NativeText
-      role={heading ? "heading" : undefined}
-      maxFontSizeMultiplier={(type.fontSize ?? 0) >= HERO_SIZE ? 1 : undefined}
+      {...(heading && {
+        role: "heading",
+        "aria-level": size >= PAGE_HEADING_SIZE ? 1 : 2,
+      })}
+      maxFontSizeMultiplier={size >= HERO_SIZE ? 1 : undefined}
       style={[type, { color: colors[tone], textAlign: align }, style]}
       {...rest}
     />

@@ -1,7 +1,12 @@
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 import serifFont from "../../assets/fonts/LibreCaslonText-Regular.ttf";
 
 const SERIF = "LibreCaslonText-Regular";
+
+/** A phone's own sans needs no name. A browser is given each system's, ending with Linux's. */
+export const SANS = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Inter, Roboto, sans-serif',
+});
 
 export const appFonts = { [SERIF]: serifFont };
 
@@ -11,7 +16,7 @@ function sans(
   fontWeight: TextStyle["fontWeight"],
   letterSpacing = 0,
 ): TextStyle {
-  return { fontSize, lineHeight, fontWeight, letterSpacing };
+  return { fontFamily: SANS, fontSize, lineHeight, fontWeight, letterSpacing };
 }
 
 function figures(

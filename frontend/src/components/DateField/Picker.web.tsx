@@ -36,7 +36,8 @@ export function Picker({
         background: colors.card,
         color: colors.ink,
         colorScheme: scheme === "dark" ? "dark" : "light",
-        font: `${box.fontSize}px system-ui, sans-serif`,
+        fontFamily: box.fontFamily,
+        fontSize: box.fontSize,
       }}
     />
   );

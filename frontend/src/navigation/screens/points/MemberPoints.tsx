@@ -1,5 +1,6 @@
 import type { StaffEntry } from "@gym-check/common";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import {
   useGetMemberPointsQuery,
   useListMemberEntriesInfiniteQuery,
@@ -13,6 +14,7 @@ import {
   ScreenHeading,
 } from "../../../components";
 import { useUser } from "../../../hooks/useUser";
+import { spacing } from "../../../theme";
 import { formatClock, formatCount, joinFacts } from "../../../utils/format";
 import type { ScreenProps } from "../../params";
 import { EntryLine } from "./components/EntryLine";
@@ -77,14 +79,17 @@ export function MemberPoints({
             previous={all[index - 1]}
             fact={workoutFacts(entry)}
             action={
-              isAdmin &&
-              canVoid(entry) && (
-                <Button
-                  variant="dangerLink"
-                  label="Void"
-                  accessibilityLabel={`Void ${nameEntry(entry)}`}
-                  onPress={() => setVoiding(entry)}
-                />
+              isAdmin && (
+                <View style={styles.action}>
+                  {canVoid(entry) && (
+                    <Button
+                      variant="dangerLink"
+                      label="Void"
+                      accessibilityLabel={`Void ${nameEntry(entry)}`}
+                      onPress={() => setVoiding(entry)}
+                    />
+                  )}
+                </View>
               )
             }
           />
@@ -107,3 +112,8 @@ export function MemberPoints({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Kept also where there is no button, so that the amounts line up.
+  action: { minWidth: 68, marginRight: -spacing.lg },
+});

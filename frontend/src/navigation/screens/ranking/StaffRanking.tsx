@@ -10,7 +10,7 @@ import {
 import type { ScreenProps } from "../../params";
 import { MedalTiles } from "./components/MedalTiles";
 import { MonthHeading } from "./components/MonthHeading";
-import { describePlace, RankingLine } from "./components/RankingLine";
+import { RankingLine } from "./components/RankingLine";
 
 export function StaffRanking({
   navigation,
@@ -42,17 +42,18 @@ export function StaffRanking({
             />
           </>
         }
-        renderItem={({ memberId, hidden, ...row }) => {
-          const note = hidden ? "Hidden from members" : undefined;
-          return (
-            <Tappable
-              aria-label={describePlace({ ...row, note })}
-              onPress={() => navigation.navigate("MemberPoints", { memberId })}
-            >
-              <RankingLine {...row} note={note} />
-            </Tappable>
-          );
-        }}
+        renderItem={({ memberId, hidden, ...row }) => (
+          <Tappable
+            onPress={() =>
+              navigation.navigate("MemberPoints", { memberId, name: row.name })
+            }
+          >
+            <RankingLine
+              {...row}
+              note={hidden ? "Hidden from members" : undefined}
+            />
+          </Tappable>
+        )}
         empty={<EmptyState message="No member has points in this month." />}
       />
     </Screen>

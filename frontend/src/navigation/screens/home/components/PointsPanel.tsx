@@ -24,6 +24,10 @@ import { useWaitingWorkouts } from "../../points/useWaitingWorkouts";
 const LONG_SENTENCE_CHARS = 40;
 const LONG_TOTAL = 10_000;
 
+function keepLastWordsTogether(sentence: string): string {
+  return sentence.replace(/ (\S{1,5})$/, "\u00A0$1");
+}
+
 export function PointsPanel({
   summary,
 }: {
@@ -42,11 +46,7 @@ export function PointsPanel({
     );
   // The line never asks for a workout that is already in the queue.
   const sentence = nearestGain(
-    {
-      challenges: summary.challenges,
-      total: summary.total + waitingPoints,
-      recent: [...summary.recent, ...waiting],
-    },
+    { ...summary, recent: [...summary.recent, ...waiting] },
     today,
   );
   const { total } = summary;
@@ -63,7 +63,7 @@ export function PointsPanel({
             sentence.length > LONG_SENTENCE_CHARS ? "longHeadline" : "headline"
           }
         >
-          {sentence}
+          {keepLastWordsTogether(sentence)}
         </Text>
       </Stack>
       <Tappable

@@ -17,7 +17,7 @@ interface Props extends Omit<RankingRow, "position"> {
   look?: "own" | "pinned";
 }
 
-export function describePlace({ position, name, points, note }: Props): string {
+function describePlace({ position, name, points, note }: Props): string {
   return [
     position && formatOrdinal(position),
     name,
