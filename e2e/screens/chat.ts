@@ -8,8 +8,31 @@ export default [
     path: "",
     open: (page) => tap(page, "Chat", "tab"),
   },
+  {
+    name: "recording",
+    as: "member",
+    async open(page) {
+      await page.context().grantPermissions(["microphone"]);
+      await page.reload();
+      await tap(page, "Record audio");
+      await page.getByText(/^Recording · 0:0[2-9]/).waitFor();
+    },
+  },
+  {
+    name: "clip",
+    as: "member",
+    async open(page) {
+      await tap(page, "Send audio");
+      await page.getByRole("button", { name: "Play audio" }).waitFor();
+    },
+  },
   { name: "notifications", as: "member", path: "notifications" },
   { name: "events", as: "member", path: "events" },
+  {
+    name: "attended",
+    as: "member",
+    open: (page) => tap(page, "I'm here: Mobility class"),
+  },
   { name: "inbox", as: "instructor", path: "staff/chat" },
   { name: "thread", as: "instructor", open: (page) => tap(page, "Bruno Reis") },
   { name: "send-notification", as: "instructor", path: "staff/notify" },

@@ -1,7 +1,7 @@
 import { baseApi } from "./baseApi";
 import { mutation, pagedQuery } from "./endpoints";
 
-export const chatApi = baseApi.injectEndpoints({
+const chatApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     ...pagedQuery(build, "listThreads", { tags: ["Threads"] }),
     ...pagedQuery(build, "listMessages"),

@@ -35,8 +35,7 @@ export function useMicrophone(): Microphone {
         if (!(await requestRecordingPermissionsAsync()).granted) return false;
         await enterRecordingMode();
         try {
-          // Given options, iOS records to a new file rather than over the last one.
-          await recorder.prepareToRecordAsync(SPEECH);
+          await recorder.prepareToRecordAsync();
           recorder.record();
           return true;
         } catch (error) {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { sendMessage } from "../../../../api/sendMessage";
 import {
   Composer,
+  DiscardGuard,
   ErrorNotice,
   Icon,
   Notice,
@@ -55,6 +56,7 @@ export function MessageComposer({ threadId, isWatched }: Props): ReactNode {
         }
       />
       {hasClip && <ClipBar clip={clip} />}
+      <DiscardGuard when={hasClip} />
       {/* Hidden rather than removed, which keeps what was typed. */}
       <View style={hasClip && styles.hidden}>
         <Composer
