@@ -1,6 +1,7 @@
 import { sql, type SqlBool } from "kysely";
 import type { Queries } from "../db/database.ts";
 import type { NamedRow } from "./posts.ts";
+import { matchesSearch } from "./search.ts";
 import {
   acceptsTags,
   isActiveMember,
@@ -12,7 +13,7 @@ import {
 export type FellowRow = NamedRow & { id: string };
 
 type FellowFilter =
-  { ids: string[] } | { words: string[]; afterId?: string; limit: number };
+  { ids: string[] } | { search: string; afterId?: string; limit: number };
 
 /** The members whom the viewer may tag or invite, by name. */
 export function findTaggable(
@@ -28,12 +29,7 @@ export function findTaggable(
     .where(isUnblocked(viewer));
   if ("ids" in filter) return members.where("id", "in", filter.ids).execute();
 
-  for (const word of filter.words) {
-    const pattern = `%${word.replace(/[!%_]/g, "!$&")}%`;
-    members = members.where(
-      sql<SqlBool>`search_name like ${pattern} escape '!'`,
-    );
-  }
+  members = members.where(matchesSearch(filter.search, ["searchName"]));
   if (filter.afterId) {
     members = members.where(
       sql<SqlBool>`(search_name, id) > (select search_name, id from account where id = ${filter.afterId})`,

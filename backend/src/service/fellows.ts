@@ -1,9 +1,4 @@
-import {
-  displayName,
-  foldForSearch,
-  fullName,
-  type TaggableMember,
-} from "@gym-check/common";
+import { displayName, fullName, type TaggableMember } from "@gym-check/common";
 import { z } from "zod";
 import type { Queries } from "../db/database.ts";
 import { findTaggable } from "../repository/fellows.ts";
@@ -25,7 +20,7 @@ export async function listTaggable(
   { search = "", cursor }: { search?: string; cursor?: string },
 ): Promise<{ members: TaggableMember[]; next: string | null }> {
   const rows = await findTaggable(ctx.db.read, viewer, {
-    words: foldForSearch(search).match(/\S+/g) ?? [],
+    search,
     afterId: decodeCursor(cursor, z.uuid()),
     limit: PAGE_QUERY_LIMIT,
   });

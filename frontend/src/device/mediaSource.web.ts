@@ -14,9 +14,13 @@ export function useMediaSource(url: string): MediaState {
   const state = result.url === url ? result.state : LOADING;
   const blobUrl = state.source?.uri;
 
-  // Runs again when the connection changes, which retries a failure.
   useEffect(() => {
     if (blobUrl) return () => URL.revokeObjectURL(blobUrl);
+  }, [blobUrl]);
+
+  // Runs again when the connection changes, which retries a failure.
+  useEffect(() => {
+    if (blobUrl) return;
     const abort = new AbortController();
     axios
       .get<Blob>(request.uri, {

@@ -1,5 +1,4 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { tap } from "../support/actions";
 import { openApp } from "../support/app";
 import { openGym } from "../support/gym";
 
@@ -17,7 +16,7 @@ export async function openCommunity() {
 
 export async function openCommunityTab(member) {
   const app = await openApp({ as: member });
-  await tap(/Community/, "tab");
+  await app.navigate("Tabs", { screen: "Community" });
   return app;
 }
 

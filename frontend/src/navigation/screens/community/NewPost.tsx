@@ -2,6 +2,7 @@ import {
   MAX_POST_LENGTH,
   MAX_TAGS,
   newPost,
+  refusal,
   type NewPost,
   type TaggableMember,
 } from "@gym-check/common";
@@ -20,6 +21,7 @@ import {
 } from "../../../components";
 import type { Photo } from "../../../device/photoPicker";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import { formatNumber } from "../../../utils/format";
 import type { ScreenProps } from "../../params";
 import { MemberPicker } from "./components/MemberPicker";
 import { PhotoField } from "./components/PhotoField";
@@ -61,6 +63,9 @@ export function NewPostScreen({
       await createPost({ body: { ...draft, mediaId, taggedIds } }).unwrap();
       navigation.goBack();
     } catch (error) {
+      // A draft left open for a day outlives its upload, so Retry sends the photo again.
+      if (refusal.safeParse(error).data?.code === "media_unusable")
+        uploaded.current = null;
       setFailure(error);
     }
   }
@@ -89,7 +94,7 @@ export function NewPostScreen({
         name="text"
         label="Your post"
         placeholder="How did it go?"
-        hint={`${text.length} of ${MAX_POST_LENGTH} characters`}
+        hint={`${formatNumber(text.length)} of ${formatNumber(MAX_POST_LENGTH)} characters`}
         multiline
       />
       <PhotoField photo={photo} onChange={setPhoto} />

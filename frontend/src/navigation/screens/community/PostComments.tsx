@@ -61,7 +61,7 @@ export function PostCommentsScreen({
               header={
                 <Stack>
                   <PostCard post={shown} onMenu={menu.open} />
-                  <SectionLabel label="Comments" detail="Newest first" />
+                  <SectionLabel label="Newest first" />
                 </Stack>
               }
               empty={<EmptyState message="No comments yet. Write the first." />}
