@@ -100,6 +100,7 @@ const config: ExpoConfig = {
           "Your gym asks that you are nearby when you check in, finish a workout or attend an event. Only the distance is sent.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],

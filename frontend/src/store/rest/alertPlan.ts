@@ -1,5 +1,5 @@
 import { TIMEOUT_REMINDER_LEAD_MS } from "@gym-check/common";
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { ALERT_ID_PREFIX, type PlannedAlert } from "../../device/alerts/types";
 import type { RootState } from "../rootReducer";
 import {
@@ -87,4 +87,6 @@ export const selectAlertPlan = createSelector(
     }
     return plan;
   },
+  // The default keeps a result for every id and time that it has ever seen.
+  { memoize: lruMemoize },
 );
