@@ -1,3 +1,4 @@
+import { AxeBuilder } from "@axe-core/playwright";
 import { test } from "./support/camera.ts";
 import { expect } from "./support/fixtures.ts";
 
@@ -58,6 +59,15 @@ test("a gym opens: set up, enrol, write a sheet, scan, train, and 30 points outl
       "Birth date": "1980-05-17",
       "E-mail": "olga@example.com",
       Password: PASSWORD,
+    });
+    // The tour cannot reach this form, since its gym already exists.
+    const audit = new AxeBuilder({ page: desk }).withTags([
+      "wcag2a",
+      "wcag2aa",
+    ]);
+    expect((await audit.analyze()).violations).toEqual([]);
+    await desk.screenshot({
+      path: "test-results/screens/account-set-up-light.png",
     });
     await button(desk, "Create gym").click();
     await expect(button(desk, "Add member")).toBeVisible();

@@ -59,7 +59,9 @@ export async function buildApp(
   app.setValidatorCompiler(validateWithContract);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
-  app.setNotFoundHandler(() => {
+  app.setNotFoundHandler((_request, reply) => {
+    // The app takes a reply without this header for a Wi-Fi sign-in page.
+    reply.header(SERVER_TIME_HEADER, Date.now());
     throw notFound("Route");
   });
 

@@ -15,6 +15,7 @@ import { Row } from "./Layout";
 import { RoundButton } from "./RoundButton";
 import { ScreenHeading } from "./ScreenHeading";
 import { Surface } from "./Surface";
+import { TopOffsetContext } from "./topOffset";
 
 interface Props {
   title?: string;
@@ -96,6 +97,7 @@ export function Screen({
       ]}
     >
       <KeyboardAvoidingView
+        keyboardVerticalOffset={use(TopOffsetContext)}
         behavior="padding"
         keyboardVerticalOffset={topOffset}
         style={styles.fill}

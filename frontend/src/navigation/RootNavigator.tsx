@@ -28,12 +28,12 @@ export function RootNavigator(): ReactElement {
       linking={linking}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {screens.map(({ name, component, title, presentation }) => (
+        {screens.map(({ name, component, title }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
-            options={{ title, presentation }}
+            options={{ title }}
           />
         ))}
       </Stack.Navigator>

@@ -6,12 +6,16 @@ import {
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon } from "../components";
+import { useUnreadMessageCount } from "../api/chatApi";
+import { Icon, Text } from "../components";
 import { useColors } from "../theme";
 import { areas } from "./areas";
 import type { TabName, TabParams } from "./params";
 
 const TAB_BAR_HEIGHT = 58;
+
+/** Five labels share the width, and the bar does not grow. */
+const LARGEST_LABEL_SCALE = 1.2;
 
 const ICONS = {
   Home: "home",
@@ -28,16 +32,32 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const unread = useUnreadMessageCount();
+  const unreadMark = {
+    tabBarBadge: unread,
+    tabBarBadgeStyle: {
+      backgroundColor: colors.dangerFill,
+      color: colors.onDanger,
+    },
+    tabBarAccessibilityLabel: `Chat, ${unread} unread`,
+  };
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
-        tabBarActiveTintColor: colors.ink,
-        tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: styles.label,
+        tabBarLabel: ({ focused }) => (
+          <Text
+            tone={focused ? "ink" : "secondary"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+            style={styles.label}
+          >
+            {route.name}
+          </Text>
+        ),
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.page,
@@ -57,7 +77,12 @@ export function TabNavigator(): ReactElement {
         const component = areas.find(({ tabs }) => tabs?.[name])?.tabs?.[name];
         return (
           component && (
-            <Tab.Screen key={name} name={name} component={component} />
+            <Tab.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={name === "Chat" && unread > 0 ? unreadMark : undefined}
+            />
           )
         );
       })}

@@ -18,7 +18,6 @@ export interface ScreenEntry<Props> {
   /** The web address under /app/, such as `staff/members/:id`. */
   path: string;
   audience: Audience;
-  presentation?: "modal" | "fullScreenModal";
 }
 
 /** What one area of the app adds to navigation. */

@@ -134,3 +134,16 @@ test("a wrong phone clock is corrected, also offline after a relaunch, and never
   phoneClock.mockReturnValue(phoneMs - HOUR_MS);
   expect(serverNowMs(relaunched.getState())).toBe(lastServerMs);
 });
+
+test("a route that the server lacks is a refusal, not a lost connection", async () => {
+  const { store } = await signedInStore();
+
+  const { error } = await store.dispatch(
+    sendRequest(
+      { ...routes.listEntries, path: "/from-a-newer-app" },
+      undefined,
+    ),
+  );
+
+  expect(error).toMatchObject({ kind: "refused", status: 404 });
+});

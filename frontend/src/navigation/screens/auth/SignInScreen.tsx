@@ -29,7 +29,7 @@ const METHODS = {
   password: {
     form: z.object({ email, secret: password.unwrap() }),
     field: { ...CURRENT_PASSWORD_FIELD, label: "Password" },
-    help: "Forgot your password? Ask reception for a new invite code.",
+    help: "Forgot your password? Reception gives you a new invite code to sign in with.",
   },
   inviteCode: {
     form: z.object({ email, secret: inviteCode.unwrap() }),

@@ -14,7 +14,6 @@ export const checkInArea: Area = {
       title: "Check in",
       path: "check-in",
       audience: "member",
-      presentation: "fullScreenModal",
     },
   },
 };

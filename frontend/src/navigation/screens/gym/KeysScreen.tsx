@@ -1,4 +1,4 @@
-import type { AccessKey } from "@gym-check/common";
+import { dayAt, type AccessKey } from "@gym-check/common";
 import { useState, type ReactElement } from "react";
 import { useListKeysQuery, useRevokeKeyMutation } from "../../../api/gymApi";
 import {
@@ -12,7 +12,7 @@ import {
 } from "../../../components";
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import { joinFacts } from "../../../utils/format";
-import { formatDateTime } from "../../../utils/formatDate";
+import { formatDate } from "../../../utils/formatDate";
 import { KEY_KINDS } from "./keyKinds";
 import { NewKey } from "./NewKey";
 
@@ -55,7 +55,7 @@ function KeyRow({ accessKey }: { accessKey: AccessKey }): ReactElement {
         title={name}
         detail={joinFacts(
           KEY_KINDS[kind].label,
-          formatDateTime(createdAt, timeZone),
+          formatDate(dayAt(Date.parse(createdAt), timeZone)),
         )}
         trailing={
           <Button
