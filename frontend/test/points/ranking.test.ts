@@ -123,6 +123,16 @@ test("a new medal is announced once, and stays in the profile", async () => {
   await place("1st in March: You");
 });
 
+test("a medal can start a post", async () => {
+  await setServerNow("2027-04-02T15:00:00Z");
+  const { navigate } = await openApp({ as: tomas });
+  await navigate("Medals");
+
+  await tap(/March 2027 2nd place/);
+
+  await screen.findByDisplayValue("2nd place in the ranking for March 2027.");
+});
+
 test("staff see real names, hidden members and who to hand medals to", async () => {
   await setServerNow("2027-04-02T15:00:00Z");
   const { navigate } = await openApp({ as: await gym.addInstructor() });

@@ -3,7 +3,12 @@ import { fill, sees, tap } from "../support/actions";
 import { openApp } from "../support/app";
 import { openGym, setServerNow } from "../support/gym";
 import { network } from "../support/phone/network";
-import { FRIDAY_EVENING, oneDayFromTheWeek, train } from "./history";
+import {
+  FRIDAY_EVENING,
+  oneDayFromTheWeek,
+  openChallenge,
+  train,
+} from "./history";
 
 let gym, ana, sheet;
 
@@ -53,6 +58,17 @@ test("How points work gives the amounts and the gym's clock", async () => {
   await sees("Workouts on 3 different days, Monday to Sunday");
   screen.getByText("+50");
   expect(await sees(/America\/Sao Paulo/)).toBeOnTheScreen();
+});
+
+test("a level can start a post", async () => {
+  await openChallenge(gym, { bonus: 500 });
+  await gym.checkIn(ana);
+  await openApp({ as: ana });
+  await tap("550 points");
+
+  await tap("Post about level 2");
+
+  await screen.findByDisplayValue("Reached level 2.");
 });
 
 test("an instructor sees the facts behind each workout, and cannot void", async () => {

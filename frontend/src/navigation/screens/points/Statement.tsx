@@ -7,6 +7,7 @@ import {
   EmptyState,
   ListRow,
   PagedList,
+  RoundButton,
   Screen,
   ScreenHeading,
 } from "../../../components";
@@ -18,8 +19,24 @@ import { WaitingLines } from "./components/WaitingLines";
 export function Statement({ navigation }: ScreenProps<"Points">): ReactNode {
   const points = useGetPointsQuery();
   const entries = useListEntriesInfiniteQuery({ query: {} });
+  const level = points.data?.level ?? 1;
   return (
-    <Screen scroll={false}>
+    <Screen
+      scroll={false}
+      actions={
+        level > 1 && (
+          <RoundButton
+            icon="create-outline"
+            label={`Post about level ${level}`}
+            onPress={() =>
+              navigation.navigate("NewPost", {
+                text: `Reached level ${level}.`,
+              })
+            }
+          />
+        )
+      }
+    >
       <PagedList
         query={entries}
         gap={0}

@@ -1,4 +1,5 @@
-import { MEDALS_PER_MONTH } from "@gym-check/common";
+import { type Medal, MEDALS_PER_MONTH } from "@gym-check/common";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useListMedalsQuery } from "../../../api/rankingApi";
 import {
@@ -7,7 +8,6 @@ import {
   ListRow,
   QueryState,
   Screen,
-  Text,
 } from "../../../components";
 import { formatOrdinal } from "../../../utils/format";
 import { formatMonth } from "../../../utils/formatDate";
@@ -31,17 +31,29 @@ export function Medals(): ReactNode {
               }}
             />
           ) : (
-            medals.map(({ month, rank }) => (
-              <ListRow
-                key={month}
-                leading={<Icon name="medal" size={28} tone="gold" />}
-                title={formatMonth(month, true)}
-                trailing={<Text variant="metric">{formatOrdinal(rank)}</Text>}
-              />
-            ))
+            medals.map((medal) => <MedalRow key={medal.month} {...medal} />)
           )
         }
       </QueryState>
     </Screen>
+  );
+}
+
+function MedalRow({ month, rank }: Medal): ReactNode {
+  const navigation = useNavigation();
+  const monthName = formatMonth(month, true);
+  const place = `${formatOrdinal(rank)} place`;
+  return (
+    <ListRow
+      leading={<Icon name="medal" size={28} tone="gold" />}
+      title={monthName}
+      detail={place}
+      value="Post about it"
+      onPress={() =>
+        navigation.navigate("NewPost", {
+          text: `${place} in the ranking for ${monthName}.`,
+        })
+      }
+    />
   );
 }
