@@ -33,6 +33,12 @@ test("Acceptance check 5: offline, three sets, a reload and a finish earn 20 poi
   await page.context().setOffline(true);
   // The browser's offline switch does not reach a service worker, so the server goes away too.
   await server.kill();
+  const missingFiles = [];
+  page.on("requestfailed", (request) => {
+    const wasAborted = request.failure().errorText.includes("ABORTED");
+    if (request.url().includes("/app/") && !wasAborted)
+      missingFiles.push(request.url());
+  });
   await startWorkout(page);
   await page.getByLabel("Set 1 weight in kg").fill("62,5");
   for (const number of [1, 2, 3]) {
@@ -43,6 +49,8 @@ test("Acceptance check 5: offline, three sets, a reload and a finish earn 20 poi
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(3);
   await page.getByRole("button", { name: "Finish Workout" }).click();
   await expect(page.getByText("+20 points waiting")).toBeVisible();
+
+  expect(missingFiles).toEqual([]);
 
   await server.restart();
   expect((await ana.call("getPoints")).total).toBe(0);

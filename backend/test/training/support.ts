@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { openGym } from "../support/gym.ts";
 
-export const NOW = "2027-03-10T19:00:00-03:00";
-export const HOUR_MS = 3_600_000;
+const NOW = "2027-03-10T19:00:00-03:00";
+const HOUR_MS = 3_600_000;
 
 export const hoursFromNow = (hours, plusMs = 0) =>
   new Date(Date.now() + hours * HOUR_MS + plusMs).toISOString();

@@ -2,7 +2,7 @@ import { baseApi } from "./baseApi";
 import { pagedQuery, query } from "./endpoints";
 
 /** Reads only: every change to a session goes through the queue in `store/session`. */
-export const sessionsApi = baseApi.injectEndpoints({
+const sessionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     ...query(build, "getActiveSheets", { tags: ["Sheets"], offline: true }),
     ...pagedQuery(build, "listSessions", { tags: ["Sessions"], offline: true }),

@@ -10,7 +10,7 @@ export const SQUAT = {
   targetReps: 8,
   restSec: 90,
 };
-export const PRESS = {
+const PRESS = {
   exerciseName: "Leg press",
   sets: 2,
   targetReps: 12,

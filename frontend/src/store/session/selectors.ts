@@ -1,4 +1,4 @@
-import { reasonNotToScore, SESSION_TIMEOUT_MS } from "@gym-check/common";
+import { SESSION_TIMEOUT_MS } from "@gym-check/common";
 import { createSelector } from "@reduxjs/toolkit";
 import type { OpenSession } from "./openSession";
 import type { EndedSession, Training } from "./sessionSlice";
@@ -14,8 +14,6 @@ interface StateWithClock extends State {
 /** A workout that has ended on this phone and that the server has not acknowledged. */
 export interface UnsyncedWorkout extends EndedSession {
   sheetName: string;
-  /** Earns the workout's points on arrival, unless its day has already scored. */
-  canScore: boolean;
   /** The server's reason, if it refused the workout. */
   refusal: string | null;
 }
@@ -46,15 +44,7 @@ export const selectUnsyncedWorkouts = createSelector(
     items.flatMap(({ sessionId, change, refusal }) => {
       if (change.kind !== "finish" && change.kind !== "abandon") return [];
       const { kind, body } = change;
-      const span = {
-        startedAtMs: Date.parse(body.startedAt),
-        finishedAtMs: Date.parse(body.finishedAt),
-      };
-      const canScore =
-        kind === "finish" &&
-        refusal === null &&
-        !reasonNotToScore(span, body.sets, span.finishedAtMs);
       const sheetName = body.sheet?.name ?? "";
-      return [{ sessionId, kind, body, sheetName, canScore, refusal }];
+      return [{ sessionId, kind, body, sheetName, refusal }];
     }),
 );
