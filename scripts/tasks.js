@@ -53,6 +53,8 @@ export const tasks = {
   ),
   "test:package": vitest("package"),
   faults: vitest("faults"),
+  "bench:app": (args) =>
+    testApp(["--runInBand", "--testMatch=**/bench/*.bench.ts", ...args]),
   bench: (args) => node("bench/main.ts", ...args),
   screenshots: afterBuildingWeb(() => node("scripts/screenshots.ts")),
 

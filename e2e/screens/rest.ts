@@ -10,7 +10,9 @@ const stops = [
     async open(page) {
       await openTab(page, "Workout");
       await press(page, "Start workout");
+      await page.context().grantPermissions(["notifications"]);
       await page.getByRole("checkbox", { name: "Set 1 done" }).click();
+      // Long enough for the bar to have drained a little.
       await page.waitForTimeout(4000);
     },
   },

@@ -84,7 +84,7 @@ interface LineProps {
   children: string;
 }
 
-function StatusLine({ icon, children }: LineProps): ReactNode {
+export function StatusLine({ icon, children }: LineProps): ReactNode {
   return (
     <Row style={styles.line}>
       <Icon name={icon} size={15} tone="secondary" />

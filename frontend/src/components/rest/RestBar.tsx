@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { restAlertId } from "../../store/rest/alertPlan";
 import { selectAlertState } from "../../store/rest/alertState";
@@ -30,17 +30,22 @@ export function RestBar(): ReactNode {
   const dispatch = useAppDispatch();
   const rest = useAppSelector(selectRest);
   const isAtRisk = useAppSelector((state) => selectIsAtRisk(state, rest));
+  const [isPressed, setIsPressed] = useState(false);
   if (!rest) return null;
   return (
     <Surface glass radius={HEIGHT / 2} style={styles.bar}>
-      <Tappable
-        aria-label={`Open rest timer${isAtRisk ? ", the alert needs attention" : ""}`}
-        onPress={() => dispatch(sheetOpened())}
-        style={styles.opener}
-      >
+      <View style={[styles.opener, isPressed && styles.pressed]}>
         <RestClock compact rest={rest} />
         {isAtRisk && <Icon name="alert-circle" tone="danger" />}
-      </Tappable>
+        {/* Over the clock rather than around it, so that its name does not change each second. */}
+        <Tappable
+          aria-label={`Open rest timer${isAtRisk ? ", the alert needs attention" : ""}`}
+          onPressIn={() => setIsPressed(true)}
+          onPressOut={() => setIsPressed(false)}
+          onPress={() => dispatch(sheetOpened())}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <Button
         variant="plain"
         size="small"
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
     minHeight: HEIGHT,
     paddingRight: spacing.md,
   },
+  pressed: { opacity: 0.7 },
   opener: {
     flex: 1,
     flexDirection: "row",

@@ -24,7 +24,7 @@ import { BottomSheet } from "../BottomSheet";
 import { Button } from "../Button";
 import { Row, Stack } from "../Layout";
 import { Text } from "../Text";
-import { AlertStatus } from "./AlertStatus";
+import { AlertStatus, StatusLine } from "./AlertStatus";
 import { RestClock } from "./RestClock";
 
 export function RestSheet(): ReactNode {
@@ -48,15 +48,20 @@ export function RestSheet(): ReactNode {
             {describeNext(drawn)}
           </Text>
           <Row>
-            <StepButton rest={drawn} direction="shorter" />
-            <StepButton rest={drawn} direction="longer" />
+            <AdjustButton rest={drawn} direction="shorter" />
+            <AdjustButton rest={drawn} direction="longer" />
             <Button
               grow
               label={drawn.isOver ? "Close" : "Skip"}
               onPress={() => dispatch(restSkipped())}
             />
           </Row>
-          {!drawn.isOver && (
+          {/* A line stays here, so that the buttons do not move under a thumb at zero. */}
+          {drawn.isOver ? (
+            <StatusLine icon="time-outline">
+              Not ready? +15 s counts from now.
+            </StatusLine>
+          ) : (
             <AlertStatus
               alertId={restAlertId(drawn)}
               deadlineMs={drawn.endsAtMs}
@@ -68,12 +73,12 @@ export function RestSheet(): ReactNode {
   );
 }
 
-interface StepProps {
+interface AdjustProps {
   rest: Rest;
   direction: RestDirection;
 }
 
-function StepButton({ rest, direction }: StepProps): ReactNode {
+function AdjustButton({ rest, direction }: AdjustProps): ReactNode {
   const dispatch = useAppDispatch();
   const stepSec = direction === "longer" ? REST_STEP_SEC : -REST_STEP_SEC;
   return (
