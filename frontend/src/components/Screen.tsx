@@ -15,7 +15,6 @@ import { Row } from "./Layout";
 import { RoundButton } from "./RoundButton";
 import { ScreenHeading } from "./ScreenHeading";
 import { Surface } from "./Surface";
-import { TopOffsetContext } from "./topOffset";
 
 interface Props {
   title?: string;
@@ -97,7 +96,6 @@ export function Screen({
       ]}
     >
       <KeyboardAvoidingView
-        keyboardVerticalOffset={use(TopOffsetContext)}
         behavior="padding"
         keyboardVerticalOffset={topOffset}
         style={styles.fill}

@@ -32,4 +32,3 @@ export * from "./Surface";
 export * from "./Tappable";
 export * from "./Text";
 export * from "./TextField";
-export * from "./topOffset";

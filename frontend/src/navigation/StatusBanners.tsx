@@ -1,10 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from "react-native-safe-area-context";
-import { Icon, Text, TopOffsetContext } from "../components";
+import { Icon, Text } from "../components";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { useAppSelector } from "../store/hooks";
 import { selectHasUnsavedChanges } from "../store/storageSlice";
@@ -20,32 +20,25 @@ export function StatusBanners({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
-  const [bannersHeight, setBannersHeight] = useState(0);
   const showsBanner = !isOnline || hasUnsavedChanges;
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.page }]}>
-      <View
-        style={showsBanner && { paddingTop: insets.top }}
-        onLayout={({ nativeEvent }) =>
-          setBannersHeight(nativeEvent.layout.height)
-        }
-      >
-        {!isOnline && (
-          <Banner icon="cloud-offline-outline" fill="ink" tone="onInk">
-            You are offline
-          </Banner>
-        )}
-        {hasUnsavedChanges && (
-          <Banner icon="warning-outline" fill="dangerFill" tone="onDanger">
-            Could not save on this phone. Free some space and keep the app open.
-          </Banner>
-        )}
-      </View>
+      {showsBanner && <View style={{ height: insets.top }} />}
+      {!isOnline && (
+        <Banner icon="cloud-offline-outline" fill="ink" tone="onInk">
+          You are offline
+        </Banner>
+      )}
+      {hasUnsavedChanges && (
+        <Banner icon="warning-outline" fill="dangerFill" tone="onDanger">
+          Could not save on this phone. Free some space and keep the app open.
+        </Banner>
+      )}
       <SafeAreaInsetsContext
         value={showsBanner ? { ...insets, top: 0 } : insets}
       >
-        <TopOffsetContext value={bannersHeight}>{children}</TopOffsetContext>
+        {children}
       </SafeAreaInsetsContext>
     </View>
   );
