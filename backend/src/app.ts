@@ -1,12 +1,13 @@
 import multipart from "@fastify/multipart";
 import { SERVER_TIME_HEADER } from "@gym-check/common";
 import Fastify, { type FastifyInstance } from "fastify";
-import { serializerCompiler } from "fastify-type-provider-zod";
+import type { z } from "zod";
 import { createApi } from "./controller/api.ts";
 import { replyWithError, validateWithContract } from "./controller/errors.ts";
 import { controllers } from "./controller/index.ts";
 import { serveOpenApi } from "./controller/openApi.ts";
 import { servePages } from "./controller/pages.ts";
+import { serializerFor } from "./controller/serializer.ts";
 import { serveSetup } from "./controller/setupRoutes.ts";
 import type { Context } from "./service/context.ts";
 import { notFound } from "./service/refusal.ts";
@@ -37,6 +38,8 @@ export async function buildApp(
   const app = Fastify({
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 120_000,
+    // A logger for each request costs more than it tells, since requests are not logged.
+    childLoggerFactory: (logger) => logger,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: replyWithError,
     routerOptions: { maxParamLength: 600 },
@@ -57,7 +60,7 @@ export async function buildApp(
     },
   });
   app.setValidatorCompiler(validateWithContract);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((_request, reply) => {
     // The app takes a reply without this header for a Wi-Fi sign-in page.

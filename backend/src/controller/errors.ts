@@ -15,14 +15,18 @@ const nameTheField: z.core.$ZodErrorMap = (issue) => {
   return `${issue.path?.join(".") || "Request"}: ${message?.slice(0, 200)}`;
 };
 
-export const validateWithContract: FastifySchemaCompiler<z.ZodType> =
-  ({ schema }) =>
-  (input: unknown) => {
-    const result = schema.safeParse(input, { error: nameTheField });
+export const validateWithContract: FastifySchemaCompiler<z.ZodType> = ({
+  schema,
+}) => {
+  let compiled: z.ZodType | undefined;
+  return (input: unknown) => {
+    compiled ??= z.compile(schema);
+    const result = compiled.safeParse(input, { error: nameTheField });
     if (result.success) return { value: result.data };
     const message = result.error.issues[0]?.message ?? "Request not valid";
     return { error: new Refusal(400, "invalid_request", message) };
   };
+};
 
 const DATABASE_REFUSALS: Record<DatabaseFault, Refusal> = {
   conflict: new Refusal(

@@ -7,10 +7,11 @@ import {
   type SharedRanking,
 } from "../service/ranking.ts";
 import type { Api } from "./api.ts";
+import { serializerFor } from "./serializer.ts";
 
 const OWN_FIELDS = { me: true, myMedal: true } as const;
-const sharedPart = ranking.omit(OWN_FIELDS);
-const ownPart = ranking.pick(OWN_FIELDS);
+const sharedJson = serializerFor(ranking.omit(OWN_FIELDS));
+const ownJson = serializerFor(ranking.pick(OWN_FIELDS));
 
 const serialised = new WeakMap<SharedRanking, string>();
 
@@ -18,7 +19,7 @@ const serialised = new WeakMap<SharedRanking, string>();
 function openJson(shared: SharedRanking): string {
   let json = serialised.get(shared);
   if (json === undefined) {
-    json = JSON.stringify(sharedPart.parse(shared)).slice(0, -1);
+    json = sharedJson(shared).slice(0, -1);
     serialised.set(shared, json);
   }
   return json;
@@ -34,9 +35,7 @@ export function serveRanking({ on, ctx }: Api): void {
     );
     return reply
       .type("application/json")
-      .send(
-        `${openJson(shared)},${JSON.stringify(ownPart.parse(own)).slice(1)}`,
-      );
+      .send(`${openJson(shared)},${ownJson(own).slice(1)}`);
   });
   on(routes.getStaffRanking, ({ gym, query }) =>
     readStaffRanking(ctx, gym.timeZone, query),

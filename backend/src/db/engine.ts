@@ -1,4 +1,11 @@
-import { CamelCasePlugin, Kysely, type Dialect } from "kysely";
+import {
+  CamelCasePlugin,
+  Kysely,
+  type Dialect,
+  type PluginTransformResultArgs,
+  type QueryResult,
+  type UnknownRow,
+} from "kysely";
 import type { DatabaseEvent } from "./events.ts";
 import type { Tables } from "./tables/index.ts";
 
@@ -33,9 +40,27 @@ export interface Engine {
   close(): Promise<void>;
 }
 
+/** Renames a result's columns once, where the stock plugin does so for every row. */
+class ColumnNames extends CamelCasePlugin {
+  override async transformResult({
+    result,
+  }: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
+    const columns = Object.keys(result.rows[0] ?? {});
+    const keys = columns.map((column) => this.camelCase(column));
+    return {
+      ...result,
+      rows: result.rows.map((row) => toRow(keys, Object.values(row))),
+    };
+  }
+}
+
+export function toRow(keys: string[], values: unknown[]): UnknownRow {
+  const row: UnknownRow = {};
+  let index = 0;
+  for (const key of keys) row[key] = values[index++];
+  return row;
+}
+
 export function createQueries(dialect: Dialect): Queries {
-  return new Kysely<Tables>({
-    dialect,
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return new Kysely<Tables>({ dialect, plugins: [new ColumnNames()] });
 }

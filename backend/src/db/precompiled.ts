@@ -1,5 +1,11 @@
-import type { Compilable, CompiledQuery } from "kysely";
+import type {
+  Compilable,
+  CompiledQuery,
+  InsertObject,
+  Selectable,
+} from "kysely";
 import type { Queries } from "./engine.ts";
+import type { Tables } from "./tables/index.ts";
 
 /** Stands for one argument while a query is compiled. */
 class Placeholder {
@@ -61,5 +67,22 @@ export function precompiled<Args extends object, Row>(
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
     return known.run(parameters) as Promise<Row[]>;
+  };
+}
+
+/** Inserts one row, which must give every column. */
+export function precompiledInsert<Table extends keyof Tables>(
+  table: Table,
+): (db: Queries, row: Selectable<Tables[Table]>) => Promise<unknown> {
+  type Row = Record<string, unknown>;
+  let insert: ((db: Queries, row: Row) => Promise<unknown>) | undefined;
+  return (db, row) => {
+    insert ??= precompiled((builder, args: Row) => {
+      const values = Object.keys(row).map((column) => [column, args[column]]);
+      return builder
+        .insertInto(table)
+        .values(Object.fromEntries(values) as InsertObject<Tables, Table>);
+    });
+    return insert(db, row);
   };
 }

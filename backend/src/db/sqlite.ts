@@ -12,6 +12,8 @@ export function openSqlite(path: string): Engine {
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
   file.pragma("secure_delete = ON");
+  // Each write's savepoint keeps copies of pages, which would otherwise spill to a temporary file.
+  file.pragma("temp_store = MEMORY");
   const prepare = cacheStatements(file);
   const run = (statement: string): unknown => prepare(statement).run();
   const setting = (name: string): number =>

@@ -8,7 +8,7 @@ import {
   type Driver,
   type QueryResult,
 } from "kysely";
-import { createQueries, type Queries } from "./engine.ts";
+import { createQueries, toRow, type Queries } from "./engine.ts";
 import { offerShortcut } from "./precompiled.ts";
 
 // Lists of varying length make many distinct statements, so the cache is bounded.
@@ -83,7 +83,7 @@ function camelCase(column: string): string {
   return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 }
 
-/** Reads rows as arrays, which costs the driver far less than building an object for each. */
+/** Runs a statement and names its columns as Kysely would have. */
 function direct(
   statement: Sqlite.Statement,
 ): (parameters: unknown[]) => unknown[] {
@@ -96,11 +96,9 @@ function direct(
   const keys = statement.columns().map((column) => camelCase(column.name));
   statement.raw();
   return (parameters) =>
-    (statement.all(parameters) as unknown[][]).map((values) => {
-      const row: Record<string, unknown> = {};
-      keys.forEach((key, index) => (row[key] = values[index]));
-      return row;
-    });
+    (statement.all(parameters) as unknown[][]).map((values) =>
+      toRow(keys, values),
+    );
 }
 
 export function sqliteQueries(

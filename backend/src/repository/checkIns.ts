@@ -1,5 +1,5 @@
 import type { Queries } from "../db/database.ts";
-import { precompiled } from "../db/precompiled.ts";
+import { precompiled, precompiledInsert } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
 
 export type CheckInRow = Tables["checkIn"];
@@ -21,10 +21,7 @@ export async function hasCheckedIn(
   return (await selectCheckIn(db, { accountId, day })).length > 0;
 }
 
-const insertRow = precompiled(
-  (db, { accountId, day, at, method, distanceM }: CheckInRow) =>
-    db.insertInto("checkIn").values({ accountId, day, at, method, distanceM }),
-);
+const insertRow = precompiledInsert("checkIn");
 
 const noteOnAccount = precompiled((db, { accountId, at }: CheckInRow) =>
   db

@@ -1,5 +1,6 @@
 import type { Insertable, Selectable, Updateable } from "kysely";
 import type { Queries } from "../db/database.ts";
+import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
 import { bumpRevision } from "./revisions.ts";
 
@@ -8,13 +9,17 @@ export type GymRow = Selectable<Tables["gym"]>;
 /** Rises whenever the gym's row or what a token may do changes. */
 export const ACCESS_REVISION = "access";
 
-export function findGym(db: Queries): Promise<GymRow | undefined> {
-  return db.selectFrom("gym").selectAll().executeTakeFirst();
+const selectGym = precompiled((db) => db.selectFrom("gym").selectAll());
+
+export async function findGym(db: Queries): Promise<GymRow | undefined> {
+  return (await selectGym(db, {}))[0];
 }
 
 /** For callers that run only once the gym is set up. */
-export function readGym(db: Queries): Promise<GymRow> {
-  return db.selectFrom("gym").selectAll().executeTakeFirstOrThrow();
+export async function readGym(db: Queries): Promise<GymRow> {
+  const gym = await findGym(db);
+  if (!gym) throw new Error("The gym is not set up");
+  return gym;
 }
 
 export async function insertGym(

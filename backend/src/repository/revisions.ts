@@ -1,15 +1,15 @@
 import type { Queries } from "../db/database.ts";
+import { precompiled } from "../db/precompiled.ts";
 
 /** Rises whenever standings change by anything but a new entry. */
 export const STANDINGS_REVISION = "standings";
 
+const selectRevision = precompiled((db, args: { name: string }) =>
+  db.selectFrom("revision").select("value").where("name", "=", args.name),
+);
+
 export async function readRevision(db: Queries, name: string): Promise<number> {
-  const row = await db
-    .selectFrom("revision")
-    .select("value")
-    .where("name", "=", name)
-    .executeTakeFirst();
-  return row?.value ?? 0;
+  return (await selectRevision(db, { name }))[0]?.value ?? 0;
 }
 
 export async function bumpRevision(db: Queries, name: string): Promise<void> {

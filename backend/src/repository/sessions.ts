@@ -1,27 +1,23 @@
 import type { SessionState } from "@gym-check/common";
 import type { Selectable } from "kysely";
 import type { Queries } from "../db/database.ts";
+import { precompiled, precompiledInsert } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
 
 export type SessionRow = Selectable<Tables["session"]>;
 
-export function findSession(
+const selectSession = precompiled((db, args: { id: string }) =>
+  db.selectFrom("session").selectAll().where("id", "=", args.id),
+);
+
+export async function findSession(
   db: Queries,
   id: string,
 ): Promise<SessionRow | undefined> {
-  return db
-    .selectFrom("session")
-    .selectAll()
-    .where("id", "=", id)
-    .executeTakeFirst();
+  return (await selectSession(db, { id }))[0];
 }
 
-export async function insertSession(
-  db: Queries,
-  session: SessionRow,
-): Promise<void> {
-  await db.insertInto("session").values(session).execute();
-}
+export const insertSession = precompiledInsert("session");
 
 /** Its sets go with it. */
 export async function deleteSession(db: Queries, id: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Exercise, Sheet } from "@gym-check/common";
 import type { Selectable } from "kysely";
 import type { Queries } from "../db/database.ts";
+import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
 
 export type SheetRow = Selectable<Tables["sheet"]>;
@@ -30,15 +31,19 @@ export function findActiveSheets(
 }
 
 /** Archived ones too: a workout may have started before its sheet was put away. */
-export function findOwnSheet(
+const selectOwnSheet = precompiled(
+  (db, args: { accountId: string; id: string }) =>
+    db
+      .selectFrom("sheet")
+      .selectAll()
+      .where("id", "=", args.id)
+      .where("accountId", "=", args.accountId),
+);
+
+export async function findOwnSheet(
   db: Queries,
   accountId: string,
   id: string,
 ): Promise<SheetRow | undefined> {
-  return db
-    .selectFrom("sheet")
-    .selectAll()
-    .where("id", "=", id)
-    .where("accountId", "=", accountId)
-    .executeTakeFirst();
+  return (await selectOwnSheet(db, { accountId, id }))[0];
 }

@@ -1,17 +1,18 @@
 import type { Queries } from "../db/database.ts";
+import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
 
 type ThrottleRow = Tables["throttle"];
 
-export function findThrottle(
+const selectThrottle = precompiled((db, args: { key: string }) =>
+  db.selectFrom("throttle").selectAll().where("key", "=", args.key),
+);
+
+export async function findThrottle(
   db: Queries,
   key: string,
 ): Promise<ThrottleRow | undefined> {
-  return db
-    .selectFrom("throttle")
-    .selectAll()
-    .where("key", "=", key)
-    .executeTakeFirst();
+  return (await selectThrottle(db, { key }))[0];
 }
 
 export async function saveThrottle(

@@ -1,23 +1,27 @@
 import type { Role } from "@gym-check/common";
 import type { Queries } from "../db/database.ts";
+import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
 
 type TokenRow = Tables["token"];
 
-/** Finds a token only while its account may use the app. */
-export function findLiveToken(
-  db: Queries,
-  hash: string,
-): Promise<(TokenRow & { role: Role }) | undefined> {
-  return db
+const selectLiveToken = precompiled((db, args: { hash: string }) =>
+  db
     .selectFrom("token")
     .innerJoin("account", "account.id", "token.accountId")
     .selectAll("token")
     .select("account.role")
-    .where("token.hash", "=", hash)
+    .where("token.hash", "=", args.hash)
     .where("account.status", "=", "active")
-    .where("account.underage", "=", 0)
-    .executeTakeFirst();
+    .where("account.underage", "=", 0),
+);
+
+/** Finds a token only while its account may use the app. */
+export async function findLiveToken(
+  db: Queries,
+  hash: string,
+): Promise<(TokenRow & { role: Role }) | undefined> {
+  return (await selectLiveToken(db, { hash }))[0];
 }
 
 export async function insertToken(db: Queries, token: TokenRow): Promise<void> {

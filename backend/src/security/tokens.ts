@@ -1,6 +1,7 @@
 import { DAY_MS, type Role } from "@gym-check/common";
 import { toFlag } from "../db/columns.ts";
 import type { Transaction } from "../db/database.ts";
+import { sharedRead } from "../db/sharedRead.ts";
 import { ACCESS_REVISION, findGym, type GymRow } from "../repository/gym.ts";
 import { bumpRevision, readRevision } from "../repository/revisions.ts";
 import {
@@ -38,13 +39,17 @@ interface AccessCache {
 
 const cacheOf = perContext((): { current?: AccessCache } => ({}));
 
+const readAccessRevision = sharedRead((db) =>
+  readRevision(db, ACCESS_REVISION),
+);
+
 /** The account behind a token, true to this instant on every process. */
 export async function authenticate(
   ctx: Context,
   token: string,
 ): Promise<Caller | undefined> {
   const holder = cacheOf(ctx);
-  const revision = await readRevision(ctx.db.read, ACCESS_REVISION);
+  const revision = await readAccessRevision(ctx.db.read);
   if (holder.current?.revision !== revision) {
     holder.current = { revision, tokens: new Map() };
   }

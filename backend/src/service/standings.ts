@@ -4,6 +4,7 @@ import {
   latestMonthDue,
   type Score,
 } from "@gym-check/common";
+import { sharedRead } from "../db/sharedRead.ts";
 import { findMedalHolders, type MedalHolder } from "../repository/medals.ts";
 import {
   findContenders,
@@ -35,6 +36,7 @@ interface Slot {
   refreshing: Promise<unknown>;
 }
 
+const readSharedVersion = sharedRead(readLedgerVersion);
 const slotsOf = perContext(() => new Map<string, Slot>());
 
 /** How many in `order` are ahead of a score. */
@@ -115,7 +117,7 @@ export async function currentStandings(
   timeZone: string,
 ): Promise<Standings> {
   const due = latestMonthDue(Date.now(), timeZone);
-  const { revision, lastEntryId } = await readLedgerVersion(ctx.db.read);
+  const { revision, lastEntryId } = await readSharedVersion(ctx.db.read);
   const isCurrent = ({ version, closedThrough }: Standings): boolean =>
     version.revision === revision &&
     version.lastEntryId >= lastEntryId &&
