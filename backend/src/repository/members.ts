@@ -1,8 +1,9 @@
-import { foldForSearch, type MemberFilter } from "@gym-check/common";
+import type { MemberFilter } from "@gym-check/common";
 import { sql, type Selectable } from "kysely";
 import type { Queries } from "../db/database.ts";
 import type { Tables } from "../db/tables/index.ts";
 import type { AccountRow } from "./accounts.ts";
+import { matchesSearch } from "./search.ts";
 
 export type ListedRow = AccountRow & { hasSheet: boolean | number };
 
@@ -12,7 +13,6 @@ export type MemberKey = [lastCheckInAt: number, searchName: string, id: string];
 const hasSheet = sql<boolean>`exists (select 1 from sheet where sheet.account_id = account.id and sheet.active = 1)`;
 const lastVisit = sql<number>`coalesce(last_check_in_at, 0)`;
 
-/** Every word must be found in the name or the e-mail, in any order. */
 export function findMembers(
   db: Queries,
   { search = "", sort, show }: MemberFilter,
@@ -25,16 +25,11 @@ export function findMembers(
     .selectAll()
     .select(hasSheet.as("hasSheet"))
     .where("role", show === "staff" ? "!=" : "=", "member")
-    .where("status", "!=", "deleted");
+    .where("status", "!=", "deleted")
+    .where(matchesSearch(search, ["searchName", "email"]));
   if (byAbsence || show === "noSheet")
     query = query.where("status", "=", "active");
   if (show === "noSheet") query = query.where((eb) => eb.not(hasSheet));
-  for (const word of foldForSearch(search).match(/\S+/g) ?? []) {
-    const pattern = `%${word.replace(/[!%_]/g, "!$&")}%`;
-    query = query.where(
-      sql<boolean>`(search_name like ${pattern} escape '!' or email like ${pattern} escape '!')`,
-    );
-  }
   if (after) {
     query = query.where(
       byAbsence

@@ -137,9 +137,13 @@ export async function changeAccount(
     if (status !== "active") await revokeTokens(tx, account.id);
     await announceAccessChange(tx, account.id);
   }
+  // The management system may hold a member's code, and it must never open a staff account.
+  const joinsStaff = account.role === "member" && role !== "member";
+  if (joinsStaff) await revokeTokens(tx, account.id, { invitedOnly: true });
   tx.publish({ type: "profileChanged", accountId: account.id });
   return updateAccount(tx, account.id, {
     ...changes,
+    ...(joinsStaff && { inviteCodeHash: null, inviteExpiresAt: null }),
     ...(underage === false && { underage: 0 }),
     searchName: foldForSearch(fullName({ firstName, lastName })),
   });

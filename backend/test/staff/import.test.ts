@@ -138,10 +138,13 @@ describe("the import", () => {
           ([id, mail, status]) =>
             `${id},Ana Reis,m${mail}@example.com,${status}`,
         );
-      const files = fc.sample(fc.array(row, { minLength: 1, maxLength: 6 }), {
-        seed: 6,
-        numRuns: 120,
-      });
+      const files = await fc.sample(
+        fc.array(row, { minLength: 1, maxLength: 6 }),
+        {
+          seed: 6,
+          numRuns: 120,
+        },
+      );
       for (const [index, rows] of files.entries()) {
         // Fresh people every few files, so that creating stays as likely as updating.
         const family = Math.floor(index / 6);

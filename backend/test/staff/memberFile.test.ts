@@ -45,6 +45,10 @@ describe("the same members come from a file with", () => {
       "empty rows": PLAIN.replaceAll("\n", "\n,,,,\n\n"),
       "padded, quoted cells": PLAIN.replace(/[^,\n]+/g, ' "$&" '),
       "ids kept as text": PLAIN.replace("007", '="007"').replace(",8,", ",'8,"),
+      "full-width digits and a full stop": PLAIN.replace(
+        "007,active",
+        "００７,Active.",
+      ),
       "a repeated header": PLAIN.replace(
         "\nInês",
         `\n${PLAIN.split("\n")[0]}\nInês`,
@@ -79,6 +83,18 @@ it("reads Estado as a status only when it holds one", async () => {
   ]);
 });
 
+it.each(["10,231", "10.231", "10 231"])(
+  "does not guess what the id %s was",
+  async (id) => {
+    const { problems } = await read(
+      `Name;Email;ID\nAna Reis;a@example.com;${id}`,
+    );
+    expect(problems).toEqual([
+      { line: 2, message: expect.stringContaining("plain digits") },
+    ]);
+  },
+);
+
 it("names each bad line as an editor numbers it, and keeps the rest", async () => {
   const { lines, problems } = await read(`Report\r
 \r
@@ -103,7 +119,7 @@ z@example.com,Zé Reis,N/A,-,`);
       "Last name is required",
       "Line 4 has the same e-mail",
       "Line 4 has the same id",
-      'shortened the id to "1,2E+11"',
+      'the id as the number "1,2E+11"',
       '"maybe" is not known',
       "more cells than there are headings",
       "damaged",

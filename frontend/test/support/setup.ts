@@ -47,10 +47,7 @@ jest.mock(
   "expo-document-picker",
   () => require("./phone/files").expoDocumentPicker,
 );
-jest.mock(
-  "expo-file-system",
-  () => require("./phone/microphone").expoFileSystem,
-);
+jest.mock("expo-file-system", () => require("./phone/files").expoFileSystem);
 jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,

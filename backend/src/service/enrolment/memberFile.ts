@@ -30,6 +30,9 @@ export interface MemberFile {
 
 const ROWS_PER_TURN = 500;
 
+// "1.2E+11" has lost digits, and "10,231" would never match the gym system's 10231.
+const FORMATTED_NUMBER = /^(\d([.,]\d+)?E\+\d+|[1-9]\d{0,2}([., ]\d{3})+)$/i;
+
 /** Drops what the eye does not see, and the marks by which spreadsheets keep a value as text. */
 function tidy(cell = ""): string {
   return cell
@@ -67,14 +70,16 @@ function toRecord({ cells }: CsvRow, header: Header): MemberRecord | string {
       ? [cell("firstName"), cell("lastName")]
       : splitName(cell("fullName"));
   const email = optional("email").replace(/^mailto:|^[^<>]*<|>$/gi, "");
-  const externalId = optional("externalId").replace(/^(\d+)\.0$/, "$1");
+  const externalId = optional("externalId")
+    .normalize("NFKC")
+    .replace(/^(\d+)\.0$/, "$1");
   const status = statusOf(optional("status"));
 
   if (email === "") return "The e-mail is missing";
   if (/\uFFFD|Ã[\u00A1-\u00BF]/.test(firstName + lastName))
     return `The accents in ${quoted(`${firstName} ${lastName}`)} are damaged. Retype the name, or export the list again as CSV UTF-8`;
-  if (/^\d([.,]\d+)?E\+\d+$/i.test(externalId))
-    return `The spreadsheet shortened the id to ${quoted(externalId)}. Format that column as text and save it again`;
+  if (FORMATTED_NUMBER.test(externalId))
+    return `The spreadsheet wrote the id as the number ${quoted(externalId)}. Format that column as plain digits and save it again`;
   if (optional("status") !== "" && !status)
     return `The status ${quoted(cell("status"))} is not known. Use active or inactive, or leave it empty`;
   const parsed = memberRecord.safeParse({

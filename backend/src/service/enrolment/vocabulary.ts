@@ -92,7 +92,7 @@ const DEACTIVATED =
 
 export function statusOf(cell: string): MemberRecord["status"] {
   const word = foldForSearch(cell)
-    .replace(/\(a\)$/, "")
+    .replace(/\(a\)$|\.$/, "")
     .trim();
   if (ACTIVE.test(word)) return "active";
   return DEACTIVATED.test(word) ? "deactivated" : undefined;

@@ -1,19 +1,23 @@
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { expoFileSystem as clipFiles } from "./microphone";
 
-let folder: string | undefined;
+let madeFolder: string | undefined;
+const folder = () =>
+  (madeFolder ??= mkdtempSync(join(tmpdir(), "gym-check-files-")));
 
 /** The phone's file picker and share sheet. */
 export const files = {
   picked: undefined,
+  /** The text of each file handed to the share sheet. */
   shared: [] as string[],
   /** What the picker returns next. Until this is called, it is cancelled. */
   offer(name: string, content: string) {
-    folder ??= mkdtempSync(join(tmpdir(), "gym-check-picked-"));
-    writeFileSync(join(folder, name), content);
+    writeFileSync(join(folder(), name), content);
     const size = Buffer.byteLength(content);
-    files.picked = { uri: `file://${join(folder, name)}`, name, size };
+    files.picked = { uri: `file://${join(folder(), name)}`, name, size };
   },
   reset() {
     files.picked = undefined;
@@ -21,7 +25,7 @@ export const files = {
   },
 };
 
-afterAll(() => folder && rmSync(folder, { recursive: true }));
+afterAll(() => madeFolder && rmSync(madeFolder, { recursive: true }));
 
 export const expoDocumentPicker = {
   getDocumentAsync: async () =>
@@ -31,5 +35,26 @@ export const expoDocumentPicker = {
 };
 
 export const expoSharing = {
-  shareAsync: async (uri: string) => void files.shared.push(uri),
+  shareAsync: async (uri: string) =>
+    void files.shared.push(readFileSync(uri.replace("file://", ""), "utf8")),
+};
+
+export const expoFileSystem = {
+  Paths: {
+    get cache() {
+      return `file://${folder()}`;
+    },
+  },
+  File: class extends clipFiles.File {
+    constructor(...parts) {
+      super(parts.join("/"));
+      this.uri = parts.join("/");
+    }
+    create({ overwrite = false } = {}) {
+      writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" });
+    }
+    write(content) {
+      return writeFile(this.path, content);
+    }
+  },
 };

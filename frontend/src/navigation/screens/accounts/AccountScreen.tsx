@@ -57,7 +57,16 @@ function DetailsForm({ account }: { account: MemberDetail }): ReactNode {
     <>
       <AccountFields control={control} />
       <ErrorNotice error={error} />
-      {isSuccess && !isDirty && <Notice tone="success" message="Saved." />}
+      {isSuccess && !isDirty && (
+        <Notice
+          tone="success"
+          message={
+            account.activated || account.role === "member"
+              ? "Saved."
+              : "Saved. A code issued to a member does not open a staff account, so they may need a new one."
+          }
+        />
+      )}
       <Button
         label="Save changes"
         disabled={!isDirty}
