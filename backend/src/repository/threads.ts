@@ -5,6 +5,7 @@ import type {
   Updateable,
 } from "kysely";
 import type { Queries } from "../db/database.ts";
+import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
 
 export type MessageRow = Selectable<Tables["chatMessage"]> & {
@@ -49,18 +50,21 @@ function selectMessages(
     ]);
 }
 
-export function findThread(
-  db: Queries,
-  memberId: string,
-): Promise<ThreadRow | undefined> {
-  return db
+const selectThread = precompiled((db, { memberId }: { memberId: string }) =>
+  db
     .selectFrom("account")
     .leftJoin("thread", "thread.id", "account.id")
     .select(THREAD_COLUMNS)
     .where("account.id", "=", memberId)
     .where("role", "=", "member")
-    .where("status", "!=", "deleted")
-    .executeTakeFirst();
+    .where("status", "!=", "deleted"),
+);
+
+export async function findThread(
+  db: Queries,
+  memberId: string,
+): Promise<ThreadRow | undefined> {
+  return (await selectThread(db, { memberId }))[0];
 }
 
 export function findLatestThreads(
@@ -134,33 +138,27 @@ export function findMessage(
   return selectMessages(db).where("chatMessage.id", "=", id).executeTakeFirst();
 }
 
-export function findMessagesAfter(
-  db: Queries,
-  threadId: string,
-  seq: number,
-  limit: number,
-): Promise<MessageRow[]> {
-  return selectMessages(db)
-    .where("chatMessage.threadId", "=", threadId)
-    .where("seq", ">", seq)
-    .orderBy("seq")
-    .limit(limit)
-    .execute();
+interface Span {
+  threadId: string;
+  seq: number;
+  limit: number;
 }
 
-export function findMessagesBefore(
-  db: Queries,
-  threadId: string,
-  seq: number,
-  limit: number,
-): Promise<MessageRow[]> {
-  return selectMessages(db)
-    .where("chatMessage.threadId", "=", threadId)
-    .where("seq", "<", seq)
-    .orderBy("seq", "desc")
-    .limit(limit)
-    .execute();
+/** The messages on one side of a `seq`, nearest first. */
+function messagesBeyond(
+  side: "<" | ">",
+): (db: Queries, span: Span) => Promise<MessageRow[]> {
+  return precompiled((db, { threadId, seq, limit }: Span) =>
+    selectMessages(db)
+      .where("chatMessage.threadId", "=", threadId)
+      .where("seq", side, seq)
+      .orderBy("seq", side === "<" ? "desc" : "asc")
+      .limit(limit),
+  );
 }
+
+export const findMessagesAfter = messagesBeyond(">");
+export const findMessagesBefore = messagesBeyond("<");
 
 export async function findLastMessages(
   db: Queries,

@@ -131,13 +131,21 @@ export async function listMessages(
   const thread = await requireThread(db, person, threadId);
   const memberName = fullName(thread);
   if (after !== undefined) {
-    const rows = await findMessagesAfter(db, threadId, after, PAGE_QUERY_LIMIT);
+    const rows = await findMessagesAfter(db, {
+      threadId,
+      seq: after,
+      limit: PAGE_QUERY_LIMIT,
+    });
     const messages = rows.slice(0, PAGE_SIZE).map(toMessage);
     const next = rows.length > PAGE_SIZE ? String(messages.at(-1)?.seq) : null;
     return { memberName, messages, next };
   }
   const before = decodeCursor(cursor, z.int32()) ?? (thread.lastSeq ?? 0) + 1;
-  const rows = await findMessagesBefore(db, threadId, before, PAGE_QUERY_LIMIT);
+  const rows = await findMessagesBefore(db, {
+    threadId,
+    seq: before,
+    limit: PAGE_QUERY_LIMIT,
+  });
   const { items, next } = toPage(rows, (row) => row.seq);
   return { memberName, messages: items.map(toMessage), next };
 }
