@@ -2,6 +2,7 @@ import type { Engine, Transaction, Writer } from "./engine.ts";
 import type { DatabaseEvent } from "./events.ts";
 
 const MAX_WRITES_PER_COMMIT = 256;
+const MAX_GATHER_TURNS = 4;
 
 export type Write = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
 
@@ -67,10 +68,24 @@ export function groupCommits(
     for (const event of events) onEvent(event);
   }
 
+  /** Lets requests that have already arrived join the commit, for as long as each turn brings more. */
+  async function gather(): Promise<void> {
+    let gathered = 0;
+    for (
+      let turn = 0;
+      turn < MAX_GATHER_TURNS && waiting.length > gathered;
+      turn += 1
+    ) {
+      gathered = waiting.length;
+      // A request takes one turn to be read and one more to pass the token check.
+      await new Promise(setImmediate);
+      await new Promise(setImmediate);
+    }
+  }
+
   async function drain(): Promise<void> {
     do {
-      // Lets the requests that have already arrived join this commit.
-      await new Promise(setImmediate);
+      await gather();
       await commit(waiting.splice(0, MAX_WRITES_PER_COMMIT));
     } while (waiting.length > 0);
     draining = undefined;
