@@ -17,6 +17,6 @@ export default {
       ],
     },
     common: { includeEntryExports: true, ignoreExportsUsedInFile: true },
-    frontend: { entry: ["public/sw.js"] },
+    frontend: { entry: ["bench/*.ts", "public/sw.js"] },
   },
 };

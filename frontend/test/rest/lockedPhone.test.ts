@@ -50,6 +50,16 @@ test("Acceptance check 4: a set done with 90 s rest notifies the locked phone af
   ]);
 });
 
+test("Done during a rest replaces its alert without waiting for any reply", async () => {
+  await beginWorkout();
+  await markDone(1);
+  await closeSheet();
+  system.misbehave = () => ({ repliesAfterMs: 1000 });
+  const doneAtMs = await markDone(2);
+  await lock();
+  expectOneAlertAt(doneAtMs + 90_000);
+});
+
 test("an app that keeps running behind the lock screen leaves the alert to the system", async () => {
   await beginWorkout({ restSec: 15 });
   await markDone(1);

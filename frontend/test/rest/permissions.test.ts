@@ -175,6 +175,18 @@ describe("a warning with its fix", () => {
     expectOneAlertAt(doneAtMs + 90_000);
   });
 
+  test("a moved deadline is not armed beside an old one that will not cancel", async () => {
+    await beginWorkout();
+    const doneAtMs = await markDone(1);
+    system.misbehave = (call) => ({ fails: call === "cancel" });
+    await press("+15 s");
+    expectWarning(/did not accept the alert/);
+    expect(armedRests()).toHaveLength(1);
+    system.misbehave = undefined;
+    await wait(1);
+    expectOneAlertAt(doneAtMs + 105_000);
+  });
+
   test("the alert is called set only once the system has accepted it", async () => {
     await beginWorkout();
     system.misbehave = (call) => ({ takesMs: call === "schedule" ? 2000 : 0 });

@@ -24,6 +24,11 @@ export function restAlertId(rest: Rest): string {
   return `${idPrefix("rest")}${rest.sessionId}:${rest.startedAtMs}:${rest.endsAtMs}`;
 }
 
+/** Whether two ids differ in their last part only, as two deadlines of one rest do. */
+export function isSameSeries(oneId: string, otherId: string): boolean {
+  return otherId.startsWith(oneId.slice(0, oneId.lastIndexOf(":") + 1));
+}
+
 export function testAlertId(endsAtMs: number): string {
   return `${idPrefix("test")}${endsAtMs}`;
 }

@@ -5,7 +5,7 @@ import type {
   PlannedAlert,
 } from "../../device/alerts/types";
 import { withTimeout } from "../../utils/withTimeout";
-import { idPrefix } from "./alertPlan";
+import { idPrefix, isSameSeries } from "./alertPlan";
 import { MIN_ALERT_LEAD_MS } from "./restMachine";
 import type { AlertOutcomes } from "./restStatusSlice";
 
@@ -40,9 +40,9 @@ interface Step {
 }
 
 /**
- * Brings the operating system into line with the plan, one call at a time.
- * Each call is chosen from the newest plan, so a burst of taps costs at most
- * one stale call and the last tap always wins.
+ * Brings the operating system into line with the plan, in rounds that never
+ * overlap. Each round is chosen from the newest plan, so a burst of taps costs
+ * at most one stale call and the last tap always wins.
  */
 export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
   /** Every alert that may be pending, with what the system confirmed for it, if it did. */
@@ -63,10 +63,6 @@ export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
 
   const unplanned = (ids: Iterable<string>): string[] =>
     [...ids].filter((id) => !owner.plan().some((alert) => alert.id === id));
-
-  /** An alert waits until the one that it replaces is gone, so two can never be armed at once. */
-  const predecessors = ({ kind }: PlannedAlert): string[] =>
-    unplanned(held.keys()).filter((id) => id.startsWith(idPrefix(kind)));
 
   /** A call that was given up on can still take effect, after later ones. */
   async function change(id: string, call: Promise<void>): Promise<void> {
@@ -128,44 +124,46 @@ export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
       isPrepared &&
       held.get(alert.id) !== fingerprint(alert) &&
       alert.firesAtMs - Date.now() >= MIN_ALERT_LEAD_MS &&
-      predecessors(alert).length === 0
+      // A moved deadline waits until the old one is withdrawn, or one rest could ring twice.
+      !unplanned(held.keys()).some((id) => isSameSeries(id, alert.id))
     );
   }
 
-  /** In order of urgency. */
-  function stepsLeft(): Step[] {
+  /** In order of urgency. The steps of one round concern different alerts, so they go out together. */
+  function roundsLeft(): Step[][] {
+    const cancellations = unplanned(held.keys()).map((id) => ({
+      name: `cancel ${id}`,
+      run: () => cancel(id),
+    }));
+    const schedulings = owner
+      .plan()
+      .filter(isDueToSchedule)
+      .map((alert) => ({
+        name: `schedule ${alert.id}`,
+        run: () => schedule(alert),
+      }));
     return [
-      ...(isPrepared ? [] : [{ name: PREPARE, run: prepare }]),
-      ...unplanned(held.keys()).map((id) => ({
-        name: `cancel ${id}`,
-        run: () => cancel(id),
-      })),
-      ...owner
-        .plan()
-        .filter(isDueToSchedule)
-        .map((alert) => ({
-          name: `schedule ${alert.id}`,
-          run: () => schedule(alert),
-        })),
-      ...(needsInspection ? [{ name: "inspect", run: readProblems }] : []),
-      ...unplanned(maybeInTray).map((id) => ({
+      isPrepared ? [] : [{ name: PREPARE, run: prepare }],
+      [...cancellations, ...schedulings],
+      needsInspection ? [{ name: "inspect", run: readProblems }] : [],
+      unplanned(maybeInTray).map((id) => ({
         name: `dismiss ${id}`,
         run: () => dismiss(id),
       })),
-    ];
+    ].filter((round) => round.length > 0);
   }
 
   function report(): void {
+    const stuckIds = unplanned(held.keys()).filter((id) =>
+      failing.has(`cancel ${id}`),
+    );
     const outcomes: AlertOutcomes = {};
     for (const alert of owner.plan()) {
-      const reliesOn = [
-        PREPARE,
-        `schedule ${alert.id}`,
-        ...predecessors(alert).map((id) => `cancel ${id}`),
-      ];
-      if (held.get(alert.id) === fingerprint(alert)) {
+      if (stuckIds.some((id) => id.startsWith(idPrefix(alert.kind)))) {
+        outcomes[alert.id] = "failed";
+      } else if (held.get(alert.id) === fingerprint(alert)) {
         outcomes[alert.id] = "accepted";
-      } else if (reliesOn.some((name) => failing.has(name))) {
+      } else if (failing.has(PREPARE) || failing.has(`schedule ${alert.id}`)) {
         outcomes[alert.id] = "failed";
       }
     }
@@ -179,8 +177,7 @@ export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
     update();
   }
 
-  async function perform({ name, run }: Step): Promise<void> {
-    isBusy = true;
+  async function attempt({ name, run }: Step): Promise<void> {
     try {
       await run();
       failing.delete(name);
@@ -192,6 +189,11 @@ export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
         retryMs = Math.min(retryMs * 2, SLOWEST_RETRY_MS);
       }
     }
+  }
+
+  async function perform(round: Step[]): Promise<void> {
+    isBusy = true;
+    await Promise.all(round.map(attempt));
     isBusy = false;
     update();
   }
@@ -199,10 +201,12 @@ export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
   function update(): void {
     if (isStopped) return;
     if (!isBusy) {
-      const steps = stepsLeft();
-      const step = steps.find(({ name }) => !awaitingRetry.has(name));
-      if (step) void perform(step);
-      if (steps.length === 0) retryMs = FIRST_RETRY_MS;
+      const rounds = roundsLeft();
+      const round = rounds
+        .map((steps) => steps.filter(({ name }) => !awaitingRetry.has(name)))
+        .find((steps) => steps.length > 0);
+      if (round) void perform(round);
+      if (rounds.length === 0) retryMs = FIRST_RETRY_MS;
     }
     report();
   }
