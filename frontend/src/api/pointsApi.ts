@@ -1,7 +1,7 @@
 import { baseApi } from "./baseApi";
 import { mutation, pagedQuery, query } from "./endpoints";
 
-export const pointsApi = baseApi.injectEndpoints({
+const pointsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     ...query(build, "getPoints", { tags: ["Points"], offline: true }),
     ...pagedQuery(build, "listEntries", { tags: ["Points"], offline: true }),

@@ -1,6 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { type ReactNode, use, useState } from "react";
 import { Platform, StyleSheet, TextInput } from "react-native";
 import { radii, spacing, TAP_SIZE, typeScale, useColors } from "../theme";
+import { DiscardGuard } from "./DiscardGuard";
 import { Row, Stack } from "./Layout";
 import { ErrorNotice } from "./Notice";
 import { RoundButton } from "./RoundButton";
@@ -27,6 +29,8 @@ export function Composer({
   const [text, setText] = useState("");
   const [sending, setSending] = useState(false);
   const [error, setError] = useState<unknown>();
+  // A tab keeps its text when it is left; a screen on a stack does not.
+  const canBeClosed = use(NavigationContext)?.getState()?.type === "stack";
   const blank = text.trim() === "";
 
   async function send(): Promise<void> {
@@ -44,6 +48,7 @@ export function Composer({
 
   return (
     <Stack gap={spacing.sm}>
+      {canBeClosed && <DiscardGuard when={!blank && !sending} />}
       <ErrorNotice error={error} />
       <Row style={styles.bottomAligned}>
         {leading}
