@@ -34,11 +34,9 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   const unread = useUnreadMessageCount();
   const unreadMark = {
-    tabBarBadge: unread,
-    tabBarBadgeStyle: {
-      backgroundColor: colors.dangerFill,
-      color: colors.onDanger,
-    },
+    // A dot: a number would be read as the start of the tab's visible name.
+    tabBarBadge: "",
+    tabBarBadgeStyle: styles.dot,
     tabBarAccessibilityLabel: `Chat, ${unread} unread`,
   };
   return (
@@ -104,5 +102,13 @@ function TabBar(props: BottomTabBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  dot: {
+    top: 0,
+    end: 0,
+    width: 9,
+    minWidth: 9,
+    height: 9,
+    paddingHorizontal: 0,
+  },
   label: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
 });

@@ -14,6 +14,12 @@ async function openSettings(role?) {
   return { gym, person, ...app };
 }
 
+/** Android's native switch calls its value `on`. */
+function isOn(label) {
+  const { on, value } = screen.getByLabelText(label).props;
+  return on ?? value;
+}
+
 const savedChoices = (person, choices) =>
   waitFor(async () =>
     expect(await person.call("getMe")).toMatchObject(choices),
@@ -27,7 +33,7 @@ test("switches apply at once, in the order they were tapped", async () => {
   await setSwitch("Gym news", false);
   await setSwitch(CONSENT, true);
 
-  expect(screen.getByLabelText(CONSENT)).toHaveProp("value", true);
+  expect(isOn(CONSENT)).toBe(true);
   await savedChoices(person, {
     assessmentConsent: true,
     notifPrefs: { challenges: true, gym_news: false, chat: true },
@@ -41,7 +47,7 @@ test("a switch that could not be saved goes back, with the reason", async () => 
   await setSwitch(CONSENT, true);
 
   await sees(/cannot be reached/);
-  expect(screen.getByLabelText(CONSENT)).toHaveProp("value", false);
+  expect(isOn(CONSENT)).toBe(false);
 });
 
 test("nickname mode needs a nickname, and warns about tag lists", async () => {
