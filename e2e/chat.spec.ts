@@ -1,8 +1,8 @@
 import { clockAt, dayAt } from "@gym-check/common";
 import { connectAs } from "../backend/test/support/socket.ts";
 import { expect, test } from "./support/fixtures.ts";
+import { button } from "./support/steps.ts";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const message = (page) => page.getByRole("textbox", { name: "Message" });
 
 async function openChat(page) {

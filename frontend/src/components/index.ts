@@ -32,3 +32,4 @@ export * from "./Surface";
 export * from "./Tappable";
 export * from "./Text";
 export * from "./TextField";
+export * from "./Toast";

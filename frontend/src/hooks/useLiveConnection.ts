@@ -6,7 +6,7 @@ import { connectSocket, wakeSocket } from "../api/socket";
 import type { Tag } from "../api/tags";
 import { selectToken } from "../store/authSlice";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
-import { useIsForeground } from "./useIsForeground";
+import { useIsInFront } from "./useIsInFront";
 import { useIsOnline } from "./useIsOnline";
 import { useSocketFrame } from "./useSocketFrame";
 
@@ -15,7 +15,7 @@ export function useLiveConnection(): void {
   const dispatch = useAppDispatch();
   const token = useAppSelector(selectToken);
   const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
+  const isInFront = useIsInFront();
 
   useEffect(() => {
     if (!token) return undefined;
@@ -28,8 +28,8 @@ export function useLiveConnection(): void {
   }, [dispatch, token]);
 
   useEffect(() => {
-    if (isOnline && isForeground) wakeSocket();
-  }, [isOnline, isForeground]);
+    if (isOnline && isInFront) wakeSocket();
+  }, [isOnline, isInFront]);
 
   const refresh = (...tags: Tag[]): void =>
     void dispatch(baseApi.util.invalidateTags(tags));

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
 import { useMarkThreadReadMutation } from "../../../api/chatApi";
 import { EmptyState, PagedList, Screen } from "../../../components";
-import { useIsForeground } from "../../../hooks/useIsForeground";
+import { useIsInFront } from "../../../hooks/useIsInFront";
 import { useSocketReady } from "../../../hooks/useSocketReady";
 import { useUser } from "../../../hooks/useUser";
 import type { ScreenProps } from "../../params";
@@ -32,7 +32,7 @@ function Conversation({ threadId }: { threadId: string }): ReactNode {
   const [playingId, setPlayingId] = useState<string>();
   const isReady = useSocketReady();
   const isFocused = useIsFocused();
-  const isWatched = useIsForeground() && isFocused;
+  const isWatched = useIsInFront() && isFocused;
   if (playingId && !isWatched) setPlayingId(undefined);
 
   const seenSeq = messages.find(

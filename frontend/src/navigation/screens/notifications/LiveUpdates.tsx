@@ -1,15 +1,14 @@
 import type { GymNotification } from "@gym-check/common";
 import { useEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { baseApi } from "../../../api/baseApi";
 import { pushGateway } from "../../../api/push";
-import { Icon, Surface, Tappable, Text } from "../../../components";
+import { Icon, Surface, Tappable, Text, Toast } from "../../../components";
 import { CATEGORY_LABELS } from "../../../constants/notificationCategories";
 import { useLiveConnection } from "../../../hooks/useLiveConnection";
 import { useUser } from "../../../hooks/useUser";
 import { useAppDispatch } from "../../../store/hooks";
-import { contentWidth, radii, spacing, useColors } from "../../../theme";
+import { spacing } from "../../../theme";
 import { isOnScreen, openSubject, STALE_TAGS } from "./subjects";
 
 const SHOWN_FOR_MS = 6000;
@@ -52,8 +51,6 @@ interface BannerProps {
 }
 
 function Banner({ notification, onClose }: BannerProps): ReactNode {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
   const user = useUser();
 
   function open(): void {
@@ -62,18 +59,8 @@ function Banner({ notification, onClose }: BannerProps): ReactNode {
   }
 
   return (
-    <View style={[styles.anchor, { top: insets.top + spacing.sm }]}>
-      <Surface
-        role="alert"
-        radius={radii.sheet}
-        style={[
-          styles.banner,
-          {
-            borderColor: colors.outline,
-            boxShadow: `0 4px 16px ${colors.shadow}`,
-          },
-        ]}
-      >
+    <Toast>
+      <Surface role="alert" style={styles.banner}>
         <Tappable onPress={open} style={styles.words}>
           <Text variant="micro">{CATEGORY_LABELS[notification.category]}</Text>
           <Text variant="listTitle" numberOfLines={2}>
@@ -93,23 +80,12 @@ function Banner({ notification, onClose }: BannerProps): ReactNode {
           <Icon name="close" tone="secondary" />
         </Tappable>
       </Surface>
-    </View>
+    </Toast>
   );
 }
 
 const styles = StyleSheet.create({
-  anchor: {
-    position: "absolute",
-    left: spacing.md,
-    right: spacing.md,
-    alignItems: "center",
-    pointerEvents: "box-none",
-  },
-  banner: {
-    flexDirection: "row",
-    width: "100%",
-    maxWidth: contentWidth.regular,
-  },
+  banner: { flexDirection: "row" },
   words: {
     flex: 1,
     gap: 2,
