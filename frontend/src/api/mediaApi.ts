@@ -1,7 +1,7 @@
 import { baseApi } from "./baseApi";
 import { mutation } from "./endpoints";
 
-export const mediaApi = baseApi.injectEndpoints({
+const mediaApi = baseApi.injectEndpoints({
   endpoints: (build) => mutation(build, "uploadMedia"),
 });
 
