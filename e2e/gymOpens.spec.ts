@@ -1,20 +1,12 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { test } from "./support/camera.ts";
 import { expect } from "./support/fixtures.ts";
-
-const PASSWORD = "a long password";
-
-const button = (page, name) =>
-  page.getByRole("button", { name, exact: typeof name === "string" });
-
-async function fillIn(page, fields) {
-  for (const [label, value] of Object.entries(fields)) {
-    await page
-      .getByLabel(label, { exact: true })
-      .filter({ visible: true })
-      .fill(value);
-  }
-}
+import {
+  button,
+  fillIn,
+  PASSWORD,
+  signInForTheFirstTime,
+} from "./support/steps.ts";
 
 async function enrol(desk, firstName, email, role?) {
   await desk.goto("");
@@ -27,18 +19,6 @@ async function enrol(desk, firstName, email, role?) {
   if (role) await desk.getByRole("radio", { name: role }).click();
   await button(desk, "Create account").click();
   return desk.getByTestId("invite-code").textContent();
-}
-
-async function signInForTheFirstTime(page, email, inviteCode) {
-  await page.getByRole("radio", { name: "I have an invite code" }).click();
-  await fillIn(page, { "E-mail": email, "Invite code": inviteCode });
-  await button(page, "Sign in").click();
-  await fillIn(page, {
-    "Birth date": "1994-06-01",
-    "Choose a password": PASSWORD,
-  });
-  await page.getByRole("switch", { name: "I am 18 or over" }).click();
-  await button(page, "Continue").click();
 }
 
 test("a gym opens: set up, enrol, write a sheet, scan, train, and 30 points outlive a crash", async ({

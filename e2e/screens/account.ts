@@ -1,5 +1,4 @@
-const tap = (page, name) =>
-  page.getByRole("button", { name, exact: true }).click();
+import { button } from "../support/steps.ts";
 
 /** A new member's invite code, which the admin's stop below leaves for the stranger's. */
 let inviteCode;
@@ -42,7 +41,7 @@ export default [
       await page.getByRole("radio", { name: "I have an invite code" }).click();
       await page.getByLabel("E-mail").fill("nina.prado@example.com");
       await page.getByLabel("Invite code", { exact: true }).fill(inviteCode);
-      await tap(page, "Sign in");
+      await button(page, "Sign in").click();
       await page.getByText("Welcome, Nina").waitFor();
     },
   },
@@ -52,7 +51,7 @@ export default [
       await page.getByLabel("Birth date").fill("1994-06-01");
       await page.getByRole("switch", { name: "I am 18 or over" }).click();
       await page.getByLabel("Choose a password").fill("a long password");
-      await tap(page, "Continue");
+      await button(page, "Continue").click();
       await page.getByRole("heading", { name: "Your privacy" }).waitFor();
     },
   },

@@ -1,5 +1,4 @@
-const tap = (page, name) =>
-  page.getByRole("button", { name, exact: true }).click();
+import { button } from "../support/steps.ts";
 
 export default [
   { name: "code", as: "admin", path: "staff/check-in-code" },
@@ -10,7 +9,7 @@ export default [
     as: "admin",
     async open(page) {
       await page.getByLabel("Key name").fill("Front desk");
-      await tap(page, "Create key");
+      await button(page, "Create key").click();
       await page.getByText(/\/reception#/).waitFor();
     },
   },
@@ -27,9 +26,9 @@ export default [
     name: "typed-code",
     as: "member",
     async open(page) {
-      await tap(page, "Type code");
+      await button(page, "Type code").click();
       await page.getByLabel("Check-in code").fill("K7M2QX");
-      await tap(page, "Check in");
+      await button(page, "Check in").click();
       await page.getByRole("alert").waitFor();
     },
   },
