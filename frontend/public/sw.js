@@ -14,26 +14,39 @@ function filesNamedIn(text) {
   );
 }
 
+/** Every file of the version whose page is `html`. `store` puts each in the cache first. */
+async function filesOf(html, cache, store) {
+  const files = new Set(filesNamedIn(html));
+  for (const url of files) {
+    await store?.(url);
+    const script = url.endsWith(".js") && (await cache.match(url));
+    if (!script) continue;
+    for (const named of filesNamedIn(await script.text())) files.add(named);
+  }
+  return files;
+}
+
 /** Stores the page last, so that a download which breaks off leaves the old version whole. */
 async function storeCurrentVersion() {
   const cache = await caches.open(CACHE_NAME);
   const page = await fetch(PAGE_URL, { cache: "no-cache" });
   const html = await page.clone().text();
-  const files = new Set(filesNamedIn(html));
   // A Wi-Fi sign-in page also answers 200, but names none of the app's files.
-  if (!page.ok || files.size === 0) throw new Error("This is not the app");
-  if (html === (await (await cache.match(PAGE_URL))?.text())) return;
+  if (!page.ok || filesNamedIn(html).length === 0)
+    throw new Error("This is not the app");
+  const oldHtml = (await (await cache.match(PAGE_URL))?.text()) ?? "";
+  if (html === oldHtml) return;
 
-  for (const url of files) {
-    await cache.add(url);
-    if (!url.endsWith(".js")) continue;
-    const script = await (await cache.match(url)).text();
-    for (const named of filesNamedIn(script)) files.add(named);
-  }
+  const files = await filesOf(html, cache, (url) => cache.add(url));
   await cache.put(PAGE_URL, page);
-  // Files that the old version still asks for come from the network until its next load.
+  // The old version is still running, and the server no longer has its files.
+  const kept = new Set([
+    PAGE_URL,
+    ...files,
+    ...(await filesOf(oldHtml, cache)),
+  ]);
   for (const { url } of await cache.keys()) {
-    if (url !== PAGE_URL && !files.has(url)) await cache.delete(url);
+    if (!kept.has(url)) await cache.delete(url);
   }
 }
 

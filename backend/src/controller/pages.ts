@@ -10,6 +10,12 @@ const hidden = { schema: { hide: true } };
 /** Expo puts a hash of the content in these names. */
 const FINGERPRINTED = /[.-][0-9a-f]{32}[.@]/;
 
+/**
+ * Both come from a file's size and date. Every version's page has the same size, and a package
+ * or an image can give it the same date too, so browsers would be told that nothing had changed.
+ */
+const NO_VALIDATORS = { etag: false, lastModified: false };
+
 /** The reception page and the web build of the app. */
 export async function servePages(
   app: FastifyInstance,
@@ -37,6 +43,7 @@ export async function servePages(
   });
 
   await app.register(staticFiles, {
+    ...NO_VALIDATORS,
     root: RECEPTION_DIR,
     prefix: "/reception/",
   });
@@ -51,6 +58,7 @@ export async function servePages(
   await app.register(
     async (scope) => {
       await scope.register(staticFiles, {
+        ...NO_VALIDATORS,
         root: webDir,
         decorateReply: false,
         preCompressed: true,
