@@ -1,27 +1,5 @@
 import { expect, test } from "./support/fixtures.ts";
-
-async function openWorkoutTab({ gym, openApp }, sets) {
-  const ana = await gym.addMember("Ana");
-  await gym.admin.post(`/staff/members/${ana.id}/sheets`, {
-    name: "Sheet A",
-    exercises: [
-      { exerciseName: "Back squat", sets, targetReps: 8, restSec: 90 },
-    ],
-  });
-  const page = await openApp(ana);
-  await page.addLocatorHandler(
-    page.getByRole("button", { name: "Not now" }),
-    (button) => button.click(),
-  );
-  await page.getByRole("tab", { name: "Workout" }).click();
-  await page.getByRole("button", { name: "Start workout" }).waitFor();
-  return { ana, page };
-}
-
-async function startWorkout(page) {
-  await page.getByRole("button", { name: "Start workout" }).click();
-  await page.getByLabel("Set 1 weight in kg").waitFor();
-}
+import { openWorkoutTab, startWorkout } from "./support/workout.ts";
 
 test("Acceptance check 5: offline, three sets, a reload and a finish earn 20 points once on reconnecting", async ({
   gym,
@@ -69,6 +47,23 @@ test("Acceptance check 5: offline, three sets, a reload and a finish earn 20 poi
   expect(sets.filter((set) => set.done).map((set) => set.weightKg)).toEqual([
     62.5, 62.5, 62.5,
   ]);
+});
+
+test("Home reloads without a connection, and leads to the sheet", async ({
+  gym,
+  openApp,
+  server,
+}) => {
+  const { page } = await openWorkoutTab({ gym, openApp }, 4);
+  await page.getByRole("tab", { name: "Home" }).click();
+  await expect(page).toHaveURL(/\/app\/$/);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await server.kill();
+
+  await page.reload();
+  await expect(page.getByText("You are offline")).toBeVisible();
+  await page.getByRole("tab", { name: "Workout" }).click();
+  await startWorkout(page);
 });
 
 test("the row being typed in stays in view when a keyboard takes half the screen", async ({

@@ -17,7 +17,10 @@ const cacheDocument = z.array(
   }),
 );
 
-/** The replies of the endpoints marked `offline`, the most recently fetched first. */
+/**
+ * The replies of the endpoints marked `offline`. Those without an argument come first, so that
+ * browsing many days or months cannot crowd out the sheets; then the most recently fetched.
+ */
 export function serializeCache(state: RootState): string {
   let room = MAX_CACHE_CHARS;
   const replies = Object.values(state.api.queries)
@@ -27,7 +30,12 @@ export function serializeCache(state: RootState): string {
         ? [entry]
         : [],
     )
-    .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
+    .sort(
+      (a, b) =>
+        Number(a.originalArgs !== undefined) -
+          Number(b.originalArgs !== undefined) ||
+        (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0),
+    )
     .slice(0, MAX_SAVED_REPLIES)
     .map(({ endpointName, originalArgs, data }) =>
       JSON.stringify({ endpointName, arg: originalArgs, value: data }),
