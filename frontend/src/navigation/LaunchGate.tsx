@@ -26,8 +26,32 @@ export function LaunchGate(): ReactElement | null {
   if (!isReady) return null;
   return (
     <StatusBanners>
-      {failure ? <UnreadableData {...failure} /> : <RootNavigator />}
+      {failure ? (
+        <UnreadableData {...failure} />
+      ) : phase === "inAnotherTab" ? (
+        <OpenInAnotherTab />
+      ) : (
+        <RootNavigator />
+      )}
     </StatusBanners>
+  );
+}
+
+function OpenInAnotherTab(): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Screen title="Open in another tab" back={false}>
+        <Text tone="secondary">
+          Your account works in one tab at a time, so that no set is lost. Use
+          it here and your workout comes with you.
+        </Text>
+        <Button
+          label="Use here"
+          onPress={() => void dispatch(launch({ takeOver: true }))}
+        />
+      </Screen>
+    </NavigationContainer>
   );
 }
 

@@ -15,7 +15,13 @@ export interface LaunchFailure {
 export type SignOutReason = "chosen" | "expired";
 
 interface AuthState {
-  phase: "launching" | "failed" | "signedOut" | "activating" | "signedIn";
+  phase:
+    | "launching"
+    | "failed"
+    | "inAnotherTab"
+    | "signedOut"
+    | "activating"
+    | "signedIn";
   token: string | null;
   user: User | null;
   failure?: LaunchFailure;
@@ -37,6 +43,11 @@ export const authSlice = createSlice({
       _state,
       action: PayloadAction<LaunchFailure>,
     ): AuthState => ({ phase: "failed", ...NOBODY, failure: action.payload }),
+    /** The member stays signed in, but their saved data is now another browser tab's to change. */
+    yieldedToAnotherTab: (): AuthState => ({
+      phase: "inAnotherTab",
+      ...NOBODY,
+    }),
     inviteCodeAccepted: (
       _state,
       action: PayloadAction<Credentials>,
@@ -92,5 +103,12 @@ export const {
   privacyChoicesSeen,
   signedIn,
   signedOut,
+  yieldedToAnotherTab,
 } = authSlice.actions;
+export const isAccountChange = isAnyOf(
+  signedIn,
+  signedOut,
+  accountDeleted,
+  yieldedToAnotherTab,
+);
 export const { selectToken, selectUser } = authSlice.selectors;

@@ -1,15 +1,18 @@
 import { routes, user, type Credentials } from "@gym-check/common";
 import { z } from "zod";
 import { sendRequest } from "../api/sendRequest";
+import { claimForThisTab } from "../device/tabClaim";
 import { tokenStorage } from "../device/tokenStorage";
 import {
   inviteCodeAccepted,
   launchedSignedOut,
   launchFailed,
+  selectUser,
   signedIn,
   signedOut,
+  yieldedToAnotherTab,
 } from "./authSlice";
-import { restoreCache } from "./persistence/cacheDocument";
+import { emptyCache, restoreCache } from "./persistence/cacheDocument";
 import type { Documents } from "./persistence/documents";
 import { DEVICE_KEY, memberKeys } from "./persistence/keys";
 import { parseJson } from "./persistence/parseJson";
@@ -31,20 +34,41 @@ async function rememberedCredentials(
   return profile && { token: stored.token, user: profile };
 }
 
+/** Each tab writes the member's documents whole, so two at once would undo each other's work. */
+function claimSavedData(
+  userId: string,
+  takeOver: boolean,
+): AppThunk<Promise<boolean>> {
+  return (dispatch, getState, { documents }) => {
+    const name = memberKeys(userId).all;
+    const onLost = (): void => {
+      documents.dropUnsaved(name);
+      if (selectUser(getState())?.id !== userId) return;
+      dispatch(yieldedToAnotherTab());
+      dispatch(emptyCache());
+    };
+    return claimForThisTab({ name, takeOver, onLost });
+  };
+}
+
 interface LaunchOptions {
   /** Just issued by the server. Without them, the ones that the phone remembers are used. */
   credentials?: Credentials;
   setDamageAside?: boolean;
+  /** Open the account even if another browser tab has it. Signing in always does. */
+  takeOver?: boolean;
 }
 
 /** Reads what the phone holds and opens the account, all without the network. */
 export function launch({
   credentials,
   setDamageAside = false,
+  takeOver = credentials !== undefined,
 }: LaunchOptions = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState, { documents }) => {
     try {
-      if (!getState().storage.deviceIsRestored) {
+      const { auth, storage } = getState();
+      if (!storage.deviceIsRestored || auth.phase === "inAnotherTab") {
         dispatch(
           deviceRestored(
             await readSlices(
@@ -60,6 +84,13 @@ export function launch({
       if (!account) return void dispatch(launchedSignedOut());
 
       const userId = account.user.id;
+      // Staff keep nothing here that the server lacks, and work in several tabs at the desk.
+      if (
+        account.user.role === "member" &&
+        !(await dispatch(claimSavedData(userId, takeOver)))
+      ) {
+        return void dispatch(yieldedToAnotherTab());
+      }
       const keys = memberKeys(userId);
       const [restored, cache] = await Promise.all([
         readSlices(documents, keys.slices, memberSlices, setDamageAside),

@@ -1,6 +1,6 @@
-import { combineSlices, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
+import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 import { baseApi } from "../api/baseApi";
-import { accountDeleted, authSlice, signedIn, signedOut } from "./authSlice";
+import { authSlice, isAccountChange, signedIn } from "./authSlice";
 import { clockSlice } from "./clockSlice";
 import { connectionSlice } from "./connectionSlice";
 import { landedSlice } from "./landedSlice";
@@ -36,11 +36,9 @@ const OUTLIVES_ACCOUNT = new Set([
   ...deviceSlices.map(({ name }) => name),
 ]);
 
-const accountChanged = isAnyOf(signedIn, signedOut, accountDeleted);
-
 function startingPoint(state: RootState, action: UnknownAction): object {
   if (deviceRestored.match(action)) return { ...state, ...action.payload };
-  if (!accountChanged(action)) return state;
+  if (!isAccountChange(action)) return state;
   const kept = Object.entries(state).filter(([name]) =>
     OUTLIVES_ACCOUNT.has(name),
   );

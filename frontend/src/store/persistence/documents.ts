@@ -9,6 +9,8 @@ export interface Documents {
   write: (key: string, text: string) => void;
   /** Erases every document whose key starts with `prefix`. */
   erase: (prefix: string) => void;
+  /** Gives up the changes to such documents that have not reached storage. */
+  dropUnsaved: (prefix: string) => void;
   /** Resolves to whether every change so far has reached storage. */
   flush: () => Promise<boolean>;
   close: () => void;
@@ -54,8 +56,15 @@ export function openDocuments(
     return lastFlush;
   }
 
+  function dropUnsaved(prefix: string): void {
+    for (const key of waiting.keys()) {
+      if (key.startsWith(prefix)) waiting.delete(key);
+    }
+  }
+
   return {
     flush,
+    dropUnsaved,
     read: async (key) => {
       const unsaved = waiting.get(key);
       return unsaved === undefined ? AsyncStorage.getItem(key) : unsaved;
@@ -65,9 +74,7 @@ export function openDocuments(
       void flush();
     },
     erase: (prefix) => {
-      for (const key of waiting.keys()) {
-        if (key.startsWith(prefix)) waiting.delete(key);
-      }
+      dropUnsaved(prefix);
       waiting.set(prefix, null);
       void flush();
     },

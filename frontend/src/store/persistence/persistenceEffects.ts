@@ -19,6 +19,7 @@ export function persistenceEffects(listen: Listen): void {
     predicate: (action, state, before) =>
       deviceRestored.match(action) ||
       (state.storage.deviceIsRestored &&
+        state.auth.phase !== "inAnotherTab" &&
         slicesDiffer(deviceSlices, state, before)),
     effect: (_action, { getState, extra }) => {
       extra.documents.write(

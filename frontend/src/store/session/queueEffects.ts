@@ -4,7 +4,7 @@ import type { ApiError } from "../../api/apiError";
 import { baseApi } from "../../api/baseApi";
 import { sendRequest } from "../../api/sendRequest";
 import type { Tag } from "../../api/tags";
-import { accountDeleted, signedIn, signedOut } from "../authSlice";
+import { isAccountChange, signedIn } from "../authSlice";
 import {
   appForegrounded,
   networkChanged,
@@ -126,7 +126,7 @@ async function runQueue(api: Listener): Promise<void> {
 
 export function queueEffects(listen: Listen): void {
   listen({
-    matcher: isAnyOf(signedIn, signedOut, accountDeleted),
+    matcher: isAccountChange,
     effect: async (action, api) => {
       api.cancelActiveListeners();
       if (signedIn.match(action)) await runQueue(api);

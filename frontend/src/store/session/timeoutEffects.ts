@@ -1,6 +1,6 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { serverAnswered } from "../../api/requestEvents";
-import { accountDeleted, signedIn, signedOut } from "../authSlice";
+import { isAccountChange } from "../authSlice";
 import { appForegrounded } from "../connectionSlice";
 import type { Listen } from "../thunk";
 import { sessionUnlessTimedOut } from "./actions";
@@ -15,13 +15,7 @@ const mayHaveMovedTheClock = isAnyOf(appForegrounded, serverAnswered);
 
 export function timeoutEffects(listen: Listen): void {
   listen({
-    matcher: isAnyOf(
-      signedIn,
-      signedOut,
-      accountDeleted,
-      sessionStarted,
-      isSessionClosed,
-    ),
+    matcher: isAnyOf(isAccountChange, sessionStarted, isSessionClosed),
     effect: async (_action, api) => {
       api.cancelActiveListeners();
       while (api.dispatch(sessionUnlessTimedOut())) {
