@@ -7,7 +7,7 @@ export default {
     ".": {
       entry: ["bench/*.ts", "e2e/screens/*.ts", "scripts/*.ts"],
       // The bundled server loads these from the installed package.
-      ignoreDependencies: ["@node-rs/argon2", "better-sqlite3"],
+      ignoreDependencies: ["@node-rs/argon2"],
     },
     backend: {
       entry: [
@@ -15,6 +15,8 @@ export default {
         "reception/reception.js",
         "test/support/movableClock.js",
       ],
+      // The types of @fastify/websocket need them.
+      ignoreDependencies: ["@types/ws"],
     },
     common: { includeEntryExports: true, ignoreExportsUsedInFile: true },
     frontend: { entry: ["bench/*.ts", "public/sw.js"] },

@@ -50,4 +50,3 @@ export const acknowledged = z.object({});
 
 /** The body of every 4xx and 5xx reply. */
 export const refusal = z.object({ code: z.string(), message: z.string() });
-export type RefusalBody = z.infer<typeof refusal>;

@@ -1,7 +1,7 @@
 import { baseApi } from "./baseApi";
 import { mutation } from "./endpoints";
 
-export const accountsApi = baseApi.injectEndpoints({
+const accountsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     ...mutation(build, "createMember", { invalidates: ["Members"] }),
     ...mutation(build, "updateMember", { invalidates: ["Members", "Me"] }),

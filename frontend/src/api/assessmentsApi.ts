@@ -1,7 +1,7 @@
 import { baseApi } from "./baseApi";
 import { mutation, pagedQuery } from "./endpoints";
 
-export const assessmentsApi = baseApi.injectEndpoints({
+const assessmentsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     ...pagedQuery(build, "listMyAssessments", { tags: ["Assessments"] }),
     ...pagedQuery(build, "listMemberAssessments", { tags: ["Assessments"] }),

@@ -1,7 +1,7 @@
 import { baseApi } from "./baseApi";
 import { mutation, pagedQuery, query } from "./endpoints";
 
-export const staffApi = baseApi.injectEndpoints({
+const staffApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     ...pagedQuery(build, "listMembers", { tags: ["Members"] }),
     ...query(build, "getMember", { tags: ["Members"] }),
