@@ -126,3 +126,18 @@ test("on a small screen the bar covers none of the next set's controls", async (
     expect(y + height).toBeLessThanOrEqual(bar.y);
   }
 });
+
+test("the buttons stay under the thumb when a rest with a notice reaches zero", async ({
+  gym,
+  openApp,
+}) => {
+  const page = await startResting({ gym, openApp }, { permission: "default" });
+  await expect(button(page, "Allow")).toBeVisible();
+  // Waits for the sheet to stop sliding.
+  await button(page, "+15 s").hover();
+  const before = await button(page, "+15 s").boundingBox();
+  await page.clock.fastForward(301_000);
+  await expect(button(page, "Close")).toBeVisible();
+  const after = await button(page, "+15 s").boundingBox();
+  expect(Math.abs(after.y - before.y)).toBeLessThan(2);
+});

@@ -74,3 +74,15 @@ self.addEventListener("fetch", (event) => {
   event.respondWith(storedOrFetched(PAGE_URL, request));
   event.waitUntil(storeCurrentVersion().catch(() => undefined));
 });
+
+// Browsers on phones show the rest alert through this worker, and leave its tap to it too.
+self.addEventListener("notificationclick", (event) => {
+  event.notification.close();
+  event.waitUntil(
+    self.clients
+      .matchAll({ type: "window" })
+      .then(([tab]) =>
+        tab ? tab.focus() : self.clients.openWindow(`${PAGE_URL}workout`),
+      ),
+  );
+});

@@ -34,6 +34,7 @@ export function RestSheet(): ReactNode {
   // The last rest stays drawn while the sheet slides away.
   const [drawn, setDrawn] = useState(rest);
   if (rest && rest !== drawn) setDrawn(rest);
+  const [statusHeight, setStatusHeight] = useState(0);
 
   return (
     <BottomSheet
@@ -56,17 +57,25 @@ export function RestSheet(): ReactNode {
               onPress={() => dispatch(restSkipped())}
             />
           </Row>
-          {/* A line stays here, so that the buttons do not move under a thumb at zero. */}
-          {drawn.isOver ? (
-            <StatusLine icon="time-outline">
-              Not ready? +15 s counts from now.
-            </StatusLine>
-          ) : (
-            <AlertStatus
-              alertId={restAlertId(drawn)}
-              deadlineMs={drawn.endsAtMs}
-            />
-          )}
+          {/* This keeps its height, so that the buttons do not move under a thumb at zero. */}
+          <Stack
+            gap={spacing.lg}
+            style={drawn.isOver && { minHeight: statusHeight }}
+            onLayout={({ nativeEvent }) =>
+              setStatusHeight(nativeEvent.layout.height)
+            }
+          >
+            {drawn.isOver ? (
+              <StatusLine icon="time-outline">
+                Not ready? +15 s counts from now.
+              </StatusLine>
+            ) : (
+              <AlertStatus
+                alertId={restAlertId(drawn)}
+                deadlineMs={drawn.endsAtMs}
+              />
+            )}
+          </Stack>
         </Stack>
       )}
     </BottomSheet>

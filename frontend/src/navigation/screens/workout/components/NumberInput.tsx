@@ -10,6 +10,8 @@ import { Text } from "../../../../components";
 import { TAP_SIZE, type Tone, typeScale, useColors } from "../../../../theme";
 
 const PLACEHOLDER = "0";
+/** Room for the tail of a comma, which would otherwise read as a point. */
+const HEIGHT_EM = 1.2;
 
 interface Props extends Omit<TextInputProps, "style"> {
   value: string;
@@ -35,9 +37,10 @@ export function NumberInput({
   // A line height would push an input's text off centre on iOS.
   const { lineHeight: _, ...face } = typeScale[heroSize ? "hero60" : "metric"];
   const figures = [face, heroSize !== undefined && { fontSize: heroSize }];
+  const minHeight = Math.max(TAP_SIZE, (heroSize ?? 0) * HEIGHT_EM);
   const maxFontSizeMultiplier = heroSize ? 1 : 1.6;
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, { minHeight }, style]}>
       <View aria-hidden style={styles.line}>
         <Text
           numberOfLines={1}
@@ -69,7 +72,7 @@ export function NumberInput({
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: TAP_SIZE, minWidth: TAP_SIZE, justifyContent: "center" },
+  field: { minWidth: TAP_SIZE, justifyContent: "center" },
   line: { flexDirection: "row", alignItems: "baseline", gap: 4 },
   unseen: { opacity: 0, lineHeight: undefined },
   input: {
