@@ -18,7 +18,7 @@ program
   );
 
 program
-  .command("serve", { isDefault: true })
+  .command("serve")
   .description(
     "serve the API, the web app and the reception page (the default)",
   )
@@ -62,8 +62,13 @@ program
     (await import("./checkLedger.ts")).runLedgerCheck(options),
   );
 
+// With commander's own default command, a mistyped one would count as an argument of `serve`.
+const typed = process.argv.slice(2);
+
 try {
-  await program.parseAsync();
+  await program.parseAsync(typed.length > 0 ? typed : ["serve"], {
+    from: "user",
+  });
 } catch (error) {
   if (!(error instanceof OperatorError)) throw error;
   console.error(`gym-check: ${error.message}`);

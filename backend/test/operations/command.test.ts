@@ -35,6 +35,12 @@ test.each([
   expect(stderr).not.toContain("hunter2");
 });
 
+test("a mistyped command is named, with the nearest real one", async () => {
+  expect((await gymCheck(["bakup", "today.backup"])).stderr).toBe(
+    "error: unknown command 'bakup'\n(Did you mean backup?)\n",
+  );
+});
+
 test("a port in use and an unusable data folder each get one line", async () => {
   const { port } = new URL((await startServer()).origin);
   expect(
@@ -77,15 +83,13 @@ test("recover-admin gives a throttled admin a way back in, and nobody else", asy
   const { token } = await gym.anonymous.call("signIn", {
     body: { email, inviteCode },
   });
-  await gym
-    .as(token)
-    .call("activate", {
-      body: {
-        confirmsAdult: true,
-        birthDate: "1980-05-17",
-        password: "a new one!",
-      },
-    });
+  await gym.as(token).call("activate", {
+    body: {
+      confirmsAdult: true,
+      birthDate: "1980-05-17",
+      password: "a new one!",
+    },
+  });
   const admin = await gym.signIn(email, "a new one!");
   expect(admin.user.role).toBe("admin");
 

@@ -8,6 +8,7 @@ import { areas } from "./areas";
 import { navigationRef } from "./navigationRef";
 import type { RootParams } from "./params";
 import { linkingFor, screensFor, selectVisitor } from "./screenList";
+import { useAwaitedLink } from "./useAwaitedLink";
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -17,6 +18,7 @@ export function RootNavigator(): ReactElement {
   const userId = useAppSelector((state) => selectUser(state)?.id);
   const screens = useMemo(() => screensFor(visitor), [visitor]);
   const linking = useMemo(() => linkingFor(screens), [screens]);
+  const awaitedLink = useAwaitedLink(visitor, linking);
   const showsOverlays = userId !== undefined && visitor !== "newMember";
 
   return (
@@ -26,6 +28,7 @@ export function RootNavigator(): ReactElement {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      {...awaitedLink}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {screens.map(({ name, component, title }) => (
