@@ -24,7 +24,7 @@ afterAll(() => jest.useRealTimers());
 export const wait = (seconds) => passTime(Math.round(seconds * 1000), act);
 
 /** For what depends on the real server, which does not follow the stopped clock. */
-async function eventually(find) {
+export async function eventually(find) {
   for (let tries = 0; ; tries += 1) {
     try {
       return find();

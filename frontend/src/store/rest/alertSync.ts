@@ -4,7 +4,7 @@ import type {
   AlertSystem,
   PlannedAlert,
 } from "../../device/alerts/types";
-import { withTimeout } from "../../utils/withTimeout";
+import { waitAtMost } from "../../utils/waitAtMost";
 import { idPrefix, isSameSeries } from "./alertPlan";
 import { MIN_ALERT_LEAD_MS } from "./restMachine";
 import type { AlertOutcomes } from "./restStatusSlice";
@@ -37,6 +37,13 @@ export interface AlertSync {
 interface Step {
   name: string;
   run: () => Promise<void>;
+}
+
+async function answerOf<Result>(call: Promise<Result>): Promise<Result> {
+  const boxed = call.then((result) => ({ result }));
+  const answer = await waitAtMost(CALL_LIMIT_MS, boxed);
+  if (!answer) throw new Error("The system did not answer in time");
+  return answer.result;
 }
 
 /**
@@ -72,7 +79,7 @@ export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
       hasAnswered = true;
     });
     try {
-      await withTimeout(answered, CALL_LIMIT_MS);
+      await answerOf(answered);
     } catch (error) {
       const distrust = (): void => {
         isPrepared = false;
@@ -84,7 +91,7 @@ export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
   }
 
   async function prepare(): Promise<void> {
-    const left = await withTimeout(system.prepare(), CALL_LIMIT_MS);
+    const left = await answerOf(system.prepare());
     for (const id of left.pendingIds) held.set(id, undefined);
     for (const id of left.shownIds) maybeInTray.add(id);
     isPrepared = true;
@@ -103,16 +110,14 @@ export function createAlertSync(system: AlertSystem, owner: Owner): AlertSync {
   }
 
   async function dismiss(id: string): Promise<void> {
-    await withTimeout(system.dismiss(id), CALL_LIMIT_MS);
+    await answerOf(system.dismiss(id));
     maybeInTray.delete(id);
   }
 
   async function readProblems(): Promise<void> {
     needsInspection = false;
     const reading = system.findProblems(owner.style());
-    const problems = await withTimeout(reading, CALL_LIMIT_MS).catch(
-      () => "unreadable" as const,
-    );
+    const problems = await answerOf(reading).catch(() => "unreadable" as const);
     if (!isStopped) owner.onProblems(problems);
     if (problems !== "unreadable") return;
     needsInspection = true;

@@ -1,6 +1,6 @@
 import { alertSystem } from "../../device/alerts/alertSystem";
 import type { AlertProblem } from "../../device/alerts/types";
-import { withTimeout } from "../../utils/withTimeout";
+import { waitAtMost } from "../../utils/waitAtMost";
 import { setFocused } from "../session/events";
 import { positionOf } from "../session/openSession";
 import { selectOpenSession } from "../session/selectors";
@@ -36,7 +36,7 @@ export function openAlert(id: string, wantsMoreRest: boolean): AppThunk {
 export function fixProblem(problem: AlertProblem): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     // A change in the system's settings can restart the app.
-    await withTimeout(dispatch(flushSaves()), SAVE_WAIT_MS).catch(() => false);
+    await waitAtMost(SAVE_WAIT_MS, dispatch(flushSaves()));
     try {
       await alertSystem.fix(problem, selectRestSettings(getState()).style);
       return true;

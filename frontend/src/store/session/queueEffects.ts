@@ -25,7 +25,7 @@ import {
   retryRequested,
 } from "./events";
 import { nextToSend, type QueueItem, retryDelayMs, verdictOn } from "./queue";
-import { waitAtMost } from "./waitAtMost";
+import { waitAtMost } from "../../utils/waitAtMost";
 
 /** Storage that hangs must not also keep a workout from the server. */
 const SAVE_WAIT_MS = 2000;

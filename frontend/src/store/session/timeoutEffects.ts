@@ -6,7 +6,7 @@ import type { Listen } from "../thunk";
 import { sessionUnlessTimedOut } from "./actions";
 import { isSessionClosed, sessionStarted } from "./events";
 import { selectTimeoutAtPhoneMs } from "./selectors";
-import { waitAtMost } from "./waitAtMost";
+import { waitAtMost } from "../../utils/waitAtMost";
 
 /** A timer cannot span more than about 24 days, which a wrong clock could ask of it. */
 const LONGEST_WAIT_MS = 600_000;
