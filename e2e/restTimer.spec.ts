@@ -141,3 +141,18 @@ test("the buttons stay under the thumb when a rest with a notice reaches zero", 
   const after = await button(page, "+15 s").boundingBox();
   expect(Math.abs(after.y - before.y)).toBeLessThan(2);
 });
+
+test("a double tap on Skip does not finish the workout beneath it", async ({
+  gym,
+  openApp,
+}) => {
+  const page = await startResting({ gym, openApp });
+  const finish = button(page, "Finish Workout");
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, "Skip").dispatchEvent("click");
+  await page.clock.runFor(400);
+  await expect(finish).toBeDisabled();
+
+  await page.clock.resume();
+  await expect(finish).toBeEnabled();
+});

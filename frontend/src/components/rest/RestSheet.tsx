@@ -13,10 +13,7 @@ import {
   restSkipped,
   selectRest,
 } from "../../store/rest/restSlice";
-import {
-  selectRestStatus,
-  sheetClosed,
-} from "../../store/rest/restStatusSlice";
+import { sheetClosed } from "../../store/rest/restStatusSlice";
 import { describeNext } from "../../store/rest/restWording";
 import { spacing } from "../../theme";
 import { formatSigned } from "../../utils/format";
@@ -26,11 +23,12 @@ import { Row, Stack } from "../Layout";
 import { Text } from "../Text";
 import { AlertStatus, StatusLine } from "./AlertStatus";
 import { RestClock } from "./RestClock";
+import { useRestSheetIsShown } from "./useRestSheetIsShown";
 
 export function RestSheet(): ReactNode {
   const dispatch = useAppDispatch();
   const rest = useAppSelector(selectRest);
-  const isOpen = useAppSelector((state) => selectRestStatus(state).sheetIsOpen);
+  const isShown = useRestSheetIsShown();
   // The last rest stays drawn while the sheet slides away.
   const [drawn, setDrawn] = useState(rest);
   if (rest && rest !== drawn) setDrawn(rest);
@@ -39,7 +37,7 @@ export function RestSheet(): ReactNode {
   return (
     <BottomSheet
       label="Rest timer"
-      visible={isOpen && rest !== null}
+      visible={isShown}
       onClose={() => dispatch(sheetClosed())}
     >
       {drawn && (

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { Button, ConfirmDialog, Notice } from "../../../../components";
+import { useRestSheetIsShown } from "../../../../components/rest/useRestSheetIsShown";
 import { openSettingsAction } from "../../../../device/appSettings";
+import { useDebounced } from "../../../../hooks/useDebounced";
 import { useAppSelector, useAppStore } from "../../../../store/hooks";
 import {
   abandonWorkout,
@@ -13,12 +15,17 @@ import {
   selectOpenSession,
 } from "../../../../store/session/selectors";
 
+const DOUBLE_TAP_MS = 600;
+
 export function FinishButton({ sessionId }: { sessionId: string }): ReactNode {
   const store = useAppStore();
   const navigation = useNavigation();
   const hasDoneSet = useAppSelector(
     (state) => selectOpenSession(state)?.sets.some((set) => set.done) ?? false,
   );
+  // The rest's Skip lies right over this button, and a finish cannot be taken back.
+  const isCovered = useRestSheetIsShown();
+  const wasJustUncovered = useDebounced(isCovered, DOUBLE_TAP_MS) && !isCovered;
   const [isFinishing, setIsFinishing] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
   const [refusal, setRefusal] = useState<FinishRefusal>();
@@ -55,6 +62,7 @@ export function FinishButton({ sessionId }: { sessionId: string }): ReactNode {
       <Button
         label="Finish Workout"
         busy={isFinishing}
+        disabled={wasJustUncovered}
         onPress={() => (hasDoneSet ? void finish() : setIsAsking(true))}
       />
       {refusal && refusal.cause !== "input" && (
