@@ -40,7 +40,7 @@ async function openView(
 ): Promise<View> {
   const afterPosition = decodeCursor(query.cursor, position) ?? 0;
   const today = dayAt(Date.now(), timeZone);
-  const month = query.month ?? monthOf(today);
+  const month = query.month || monthOf(today);
   return {
     standings: await currentStandings(ctx, month, timeZone),
     month,

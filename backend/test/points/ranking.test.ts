@@ -113,9 +113,18 @@ describe("the ranking", () => {
     );
   });
 
+  it("reads a blank month as the current one", async () => {
+    const { ana } = await fourMembers();
+    const { body } = await ana.get("/ranking?month=&cursor=");
+    expect(briefRows(body)).toEqual(MARCH);
+  });
+
   it("refuses a malformed month or cursor, and is empty for months without points", async () => {
     const { ana } = await fourMembers();
-    expect((await ana.get("/ranking?month=2027-13")).status).toBe(400);
+    expect(await ana.get("/ranking?month=2027-13")).toMatchObject({
+      status: 400,
+      body: { message: "Use a month such as 2027-03" },
+    });
     expect((await ana.get("/ranking?cursor=x")).body.code).toBe(
       "invalid_cursor",
     );

@@ -17,7 +17,7 @@ export const month = z
   .regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/, "Use a month such as 2027-03");
 
 /** Whole metres from the gym, computed on the phone. */
-export const distanceM = z.int().min(0).max(20_100_000);
+export const distanceM = wholeNumber("The distance in metres", 0, 20_100_000);
 
 // PostgreSQL cannot store NUL, and neither engine can store half a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;

@@ -2,7 +2,10 @@ import { z } from "zod";
 import { acknowledged, id, month, next, pageQuery } from "./fields.ts";
 import { route } from "./route.ts";
 
-const rankingQuery = pageQuery.extend({ month: month.optional() });
+const rankingQuery = pageQuery.extend({
+  /** Blank, like a blank cursor, is the same as none. */
+  month: month.or(z.literal("")).optional(),
+});
 export type RankingQuery = z.infer<typeof rankingQuery>;
 
 const rankingRow = z.object({
