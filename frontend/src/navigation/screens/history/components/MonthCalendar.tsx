@@ -1,7 +1,9 @@
 import { addMonths, monthOf } from "@gym-check/common";
 import { createContext, type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
-import { Calendar, type DateData } from "react-native-calendars";
+import type { DateData } from "react-native-calendars";
+// The package's index would add its agenda, its timeline and Moment to the first load.
+import Calendar from "react-native-calendars/src/calendar";
 import { RoundButton, Row, Tappable, Text } from "../../../../components";
 import { radii, spacing, useColors } from "../../../../theme";
 import { formatDay, formatMonth } from "../../../../utils/formatDate";
