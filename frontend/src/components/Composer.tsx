@@ -16,6 +16,8 @@ interface Props {
   leading?: ReactNode;
   /** Takes the send button's place while nothing is typed. */
   trailing?: ReactNode;
+  /** The screen is already asking before it closes, and one question is enough. */
+  isGuarded?: boolean;
 }
 
 export function Composer({
@@ -24,6 +26,7 @@ export function Composer({
   onSend,
   leading,
   trailing,
+  isGuarded,
 }: Props): ReactNode {
   const colors = useColors();
   const [text, setText] = useState("");
@@ -48,7 +51,7 @@ export function Composer({
 
   return (
     <Stack gap={spacing.sm}>
-      {canBeClosed && <DiscardGuard when={!blank && !sending} />}
+      {canBeClosed && <DiscardGuard when={!blank && !sending && !isGuarded} />}
       <ErrorNotice error={error} />
       <Row style={styles.bottomAligned}>
         {leading}

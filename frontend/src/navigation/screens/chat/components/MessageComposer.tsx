@@ -63,6 +63,7 @@ export function MessageComposer({ threadId, isWatched }: Props): ReactNode {
           label="Message"
           maxLength={MAX_MESSAGE_LENGTH}
           onSend={sendText}
+          isGuarded={hasClip}
           leading={
             <RoundButton
               icon={clip.isDenied ? "mic-off-outline" : "mic-outline"}
