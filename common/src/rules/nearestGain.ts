@@ -1,10 +1,12 @@
 import type { LedgerLine } from "../contract/entry.ts";
 import type { PointsSummary } from "../contract/points.ts";
 import {
+  type Award,
   challengeGoal,
   type Goal,
   isDayUsed,
   stepsToward,
+  sumOfPoints,
   weekGoal,
 } from "./awards.ts";
 import { daysBetween } from "./calendar.ts";
@@ -44,8 +46,11 @@ function goalGain(
   return [{ visits: missing, sentence: goalSentence(goal, missing) }];
 }
 
-function levelGain(total: number): Gain {
+function levelGain(total: number, waitingPoints: number): Gain {
   const { level, pointsToNext } = levelProgress(total);
+  if (waitingPoints >= pointsToNext) {
+    return { visits: 0, sentence: `Level ${level + 1} is waiting to sync.` };
+  }
   const visits = Math.ceil(pointsToNext / (CHECK_IN_POINTS + WORKOUT_POINTS));
   if (pointsToNext > WORKOUT_POINTS) {
     return {
@@ -57,13 +62,18 @@ function levelGain(total: number): Gain {
   return { visits, sentence: `One more ${step} reaches level ${level + 1}.` };
 }
 
-/** Home's line: the reachable gain that takes the fewest visits. A tie goes to the week, then a challenge. */
+/**
+ * Home's line: the reachable gain that takes the fewest visits. A tie goes to the week, then a
+ * challenge. It never asks for what the `waiting` awards of queued workouts already bring.
+ */
 export function nearestGain(
   known: Pick<PointsSummary, "total" | "recent" | "challenges">,
   today: string,
+  waiting: readonly Award[] = [],
 ): string {
+  const ledger = [...known.recent, ...waiting];
   return [weekGoal(today), ...known.challenges.map(challengeGoal)]
-    .flatMap((goal) => goalGain(goal, known.recent, today))
-    .concat(levelGain(known.total))
+    .flatMap((goal) => goalGain(goal, ledger, today))
+    .concat(levelGain(known.total, sumOfPoints(waiting)))
     .reduce((best, gain) => (gain.visits < best.visits ? gain : best)).sentence;
 }

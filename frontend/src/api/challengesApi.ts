@@ -7,7 +7,10 @@ const invalidates: Tag[] = ["Challenges", "Points"];
 
 const challengesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    ...query(build, "listChallenges", { tags: ["Challenges", "Points"] }),
+    ...query(build, "listChallenges", {
+      tags: ["Challenges", "Points"],
+      offline: true,
+    }),
     ...pagedQuery(build, "listStaffChallenges", { tags: ["Challenges"] }),
     ...mutation(build, "createChallenge", { invalidates }),
     ...mutation(build, "updateChallenge", { invalidates }),

@@ -23,8 +23,11 @@ type PagedRouteName = {
 
 interface ReadOptions {
   tags?: Tag[];
-  /** Keep the reply on the phone, so that it shows with no network. */
-  offline?: boolean;
+  /**
+   * Keep the reply on the phone, so that it shows with no network. Every page that is
+   * restored is fetched again at each refresh, which `firstPage` spares a busy list.
+   */
+  offline?: boolean | "firstPage";
 }
 
 /** The endpoints kept on the phone, each with the shape that a saved copy must have. */
@@ -81,6 +84,7 @@ export function pagedQuery<Name extends PagedRouteName>(
     "api"
   >
 > {
+  const pagesKept = options.offline === "firstPage" ? 1 : undefined;
   return named(
     name,
     build.infiniteQuery<Reply<Name>, Input<Name>, Cursor>({
@@ -94,10 +98,15 @@ export function pagedQuery<Name extends PagedRouteName>(
         getNextPageParam: (page) => (page as { next: Cursor }).next,
       },
       ...cacheOptions(name, options, (page) =>
-        z.object({
-          pages: z.array(page),
-          pageParams: z.array(z.string().nullable()),
-        }),
+        z
+          .object({
+            pages: z.array(page),
+            pageParams: z.array(z.string().nullable()),
+          })
+          .transform(({ pages, pageParams }) => ({
+            pages: pages.slice(0, pagesKept),
+            pageParams: pageParams.slice(0, pagesKept),
+          })),
       ),
     }),
   );

@@ -4,7 +4,10 @@ import { mutation, pagedQuery, query } from "./endpoints";
 const rankingApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     // "Me" too, because the member's own row follows their display mode.
-    ...pagedQuery(build, "getRanking", { tags: ["Ranking", "Points", "Me"] }),
+    ...pagedQuery(build, "getRanking", {
+      tags: ["Ranking", "Points", "Me"],
+      offline: "firstPage",
+    }),
     ...pagedQuery(build, "getStaffRanking", { tags: ["Ranking", "Points"] }),
     ...query(build, "listMedals", { tags: ["Medals"], offline: true }),
     ...mutation(build, "markMedalAnnounced", { invalidates: ["Medals"] }),

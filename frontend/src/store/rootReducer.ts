@@ -2,6 +2,7 @@ import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 import { baseApi } from "../api/baseApi";
 import { authSlice, isAccountChange, signedIn } from "./authSlice";
 import { clockSlice } from "./clockSlice";
+import { collectedMedalsSlice } from "./collectedMedalsSlice";
 import { connectionSlice } from "./connectionSlice";
 import { landedSlice } from "./landedSlice";
 import { deviceSlices } from "./persistence/savedSlices";
@@ -15,6 +16,7 @@ const combined = combineSlices(
   authSlice,
   baseApi,
   clockSlice,
+  collectedMedalsSlice,
   connectionSlice,
   landedSlice,
   restSettingsSlice,

@@ -109,6 +109,21 @@ test("offline, the expected points wait outside the total, and the member is tol
   expect(screen.queryByText(/^Synced/)).toBeNull();
 });
 
+test("a level reached offline waits on Home, and is told when it lands", async () => {
+  await openChallenge(gym, { metric: "workouts", target: 3, bonus: 400 });
+  await openHomeThenLoseSignal();
+  await finishFromHome();
+  await sees("+470 points waiting");
+  await tap("Done");
+  await sees("Level 2 is waiting to sync.");
+
+  await act(() => network.goOnline());
+
+  expect(
+    await sees("Synced: +470 points. Week complete. Challenge won. Level 2."),
+  ).toBeOnTheScreen();
+});
+
 test("waiting points that come to nothing are explained", async () => {
   await openHomeThenLoseSignal();
   await finishFromHome();

@@ -1,7 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { sees, tap } from "../support/actions";
 import { openApp } from "../support/app";
 import { openGym, setServerNow } from "../support/gym";
+import { network } from "../support/phone/network";
 import { FRIDAY_EVENING, giveSheet, openChallenge, train } from "./history";
 
 let gym, ana, hugo, tomas, eva;
@@ -40,7 +41,7 @@ test("Acceptance check 6: the ranking shows a member's nickname, and never their
 test("the own row is pinned with its tie explained, and a hidden member leaves a gap", async () => {
   await openRankingAs(ana);
 
-  await place("4th, You, 10 points, Level with 3rd, who got there first");
+  await place("4th, You, 10 points, Tied, 3rd got there first");
   await place("3rd, Eva Lopes, 10 points");
   await sees("19 days left");
   expect(screen.queryByLabelText(/^1st/)).toBeNull();
@@ -60,7 +61,7 @@ test.each([
   [
     "a newcomer how to join",
     () => gym.addMember("Nina"),
-    "You, 0 points, Check in to join the ranking",
+    "You, 0 points, Check in to join",
   ],
 ])("the pinned row tells %s", async (_what, member, label) => {
   await openRankingAs(await member());
@@ -102,6 +103,7 @@ test("last month's medals are shown, and its final ranking is one tap away", asy
   expect(screen.getByRole("button", { name: "Earlier month" })).toBeDisabled();
   await tap("Later month");
   await sees("28 days left");
+  expect(screen.queryByRole("button", { name: "Later month" })).toBeNull();
 });
 
 test("a new medal is announced once, and stays in the profile", async () => {
@@ -121,6 +123,48 @@ test("a new medal is announced once, and stays in the profile", async () => {
   await sees("March 2027");
   await navigate("Tabs", { screen: "Ranking" });
   await place("1st in March: You");
+});
+
+test("a medal is not announced again when the server did not hear, and the server is told later", async () => {
+  await setServerNow("2027-04-02T15:00:00Z");
+  const reports = () => network.sent("POST", "/medals/2027-03/announced");
+  network.intercept = (request, forward) =>
+    request.path.endsWith("/announced")
+      ? Response.json({}, { status: 503 })
+      : forward();
+  const first = await openApp({ as: hugo });
+  await tap("Collect medal");
+  await waitFor(() => expect(reports()).toHaveLength(1));
+  await first.kill();
+  expect((await hugo.call("listMedals")).medals[0].announced).toBe(false);
+
+  network.intercept = undefined;
+  await openApp();
+
+  await waitFor(async () =>
+    expect((await hugo.call("listMedals")).medals[0].announced).toBe(true),
+  );
+  await screen.findByRole("button", { name: "30 points" });
+  expect(screen.queryByText("March 2027 medal")).toBeNull();
+});
+
+test("with no connection, a relaunch shows the last ranking and says that it is old", async () => {
+  await openChallenge(gym, { title: "Regular", target: 4 });
+  const { kill } = await openRankingAs(eva);
+  await place("2nd, Tank, 20 points");
+  await sees("1 of 4 · +100");
+  await act(() => network.goOffline());
+  await kill();
+
+  const { navigate } = await openApp();
+  await navigate("Tabs", { screen: "Ranking" });
+
+  await place("2nd, Tank, 20 points");
+  await sees("You · 10 behind 2nd");
+  await sees("1 of 4 · +100");
+  expect(
+    await sees("Offline. This is what was last loaded."),
+  ).toBeOnTheScreen();
 });
 
 test("a medal can start a post", async () => {

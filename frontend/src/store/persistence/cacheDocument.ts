@@ -61,10 +61,12 @@ export function emptyCache(): AppThunk {
 /** Replaces the cache. A reply that no longer fits the contract is dropped: the server has it. */
 export function restoreCache(text: string | null): AppThunk {
   return (dispatch) => {
-    const replies = (parseJson(cacheDocument, text) ?? []).filter(
-      ({ endpointName, value }) =>
-        offlineEndpoints.get(endpointName)?.safeParse(value).success,
-    );
+    const replies = (parseJson(cacheDocument, text) ?? []).flatMap((reply) => {
+      const parsed = offlineEndpoints
+        .get(reply.endpointName)
+        ?.safeParse(reply.value);
+      return parsed?.success ? { ...reply, value: parsed.data } : [];
+    });
     dispatch(emptyCache());
     // The base API's type knows none of the endpoints injected into it.
     dispatch(baseApi.util.upsertQueryEntries(replies as never[]));

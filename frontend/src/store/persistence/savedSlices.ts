@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { clockState } from "../clockSlice";
+import { collectedMedalsState } from "../collectedMedalsSlice";
 import { landedState } from "../landedSlice";
 import { restSettings } from "../rest/restSettingsSlice";
 import { savedRest } from "../rest/restSlice";
@@ -16,6 +17,7 @@ export interface SavedSlice {
 
 /** Kept per member, also across a sign-out, and written together so that they always agree. */
 export const memberSlices: SavedSlice[] = [
+  { name: "collectedMedals", version: 1, schema: collectedMedalsState },
   { name: "landed", version: 1, schema: landedState },
   { name: "rest", version: 1, schema: savedRest },
   { name: "session", version: 1, schema: savedTraining },

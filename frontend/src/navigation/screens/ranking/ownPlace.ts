@@ -4,11 +4,11 @@ import { formatNumber, formatOrdinal } from "../../../utils/format";
 /** What stands between the member and the place above. */
 export function describeGap({ me, state }: Ranking): string {
   const isOpen = state === "open";
-  if (!me) return isOpen ? "Check in to join the ranking" : "No points";
+  if (!me) return isOpen ? "Check in to join" : "No points";
   if (me.gap === null) return isOpen ? "In the lead" : "First place";
   const above = formatOrdinal(me.position - 1);
   return me.gap === 0
-    ? `Level with ${above}, who got there first`
+    ? `Tied, ${above} got there first`
     : `${formatNumber(me.gap)} behind ${above}`;
 }
 

@@ -44,11 +44,7 @@ export function PointsPanel({
       waitingPoints > 0 && formatSigned(waitingPoints),
       `${formatCount(workouts.length, "workout")} waiting to sync`,
     );
-  // The line never asks for a workout that is already in the queue.
-  const sentence = nearestGain(
-    { ...summary, recent: [...summary.recent, ...waiting] },
-    today,
-  );
+  const sentence = nearestGain(summary, today, waiting);
   const { total } = summary;
   return (
     <>

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import {
   useListMedalsQuery,
@@ -8,6 +8,8 @@ import {
 import { Button, Dialog, Icon, Stack, Text } from "../../../../components";
 import { haptics } from "../../../../device/haptics";
 import { useRefetchOnFocus } from "../../../../hooks/useRefetchOnFocus";
+import { medalCollected } from "../../../../store/collectedMedalsSlice";
+import { useAppDispatch, useAppSelector } from "../../../../store/hooks";
 import { spacing } from "../../../../theme";
 import { formatOrdinal } from "../../../../utils/format";
 import { formatMonth } from "../../../../utils/formatDate";
@@ -20,13 +22,14 @@ export function MedalAnnouncement(): ReactNode {
   const focused = useIsFocused();
   const { data, isFetching, isSuccess, refetch } = useListMedalsQuery();
   const [markAnnounced] = useMarkMedalAnnouncedMutation();
-  const [dismissed, setDismissed] = useState<string[]>([]);
+  const dispatch = useAppDispatch();
+  const collected = useAppSelector((state) => state.collectedMedals);
   useRefetchOnFocus(refetch);
 
   const medal =
     focused && isSuccess && !isFetching
       ? data.medals.findLast(
-          ({ announced, month }) => !announced && !dismissed.includes(month),
+          ({ announced, month }) => !announced && !collected.includes(month),
         )
       : undefined;
   const month = medal?.month;
@@ -35,10 +38,18 @@ export function MedalAnnouncement(): ReactNode {
     if (month) haptics.celebrate();
   }, [month]);
 
+  // Also runs at each launch, which repeats a report that failed.
+  useEffect(() => {
+    for (const { announced, month } of data?.medals ?? []) {
+      if (!announced && collected.includes(month)) {
+        void markAnnounced({ params: { month } });
+      }
+    }
+  }, [collected, data, markAnnounced]);
+
   if (!medal) return null;
   const dismiss = (): void => {
-    setDismissed([...dismissed, medal.month]);
-    void markAnnounced({ params: { month: medal.month } });
+    dispatch(medalCollected(medal.month));
   };
   return (
     <Dialog visible label="New medal" onClose={dismiss}>

@@ -7,6 +7,7 @@ import {
   formatCount,
   formatNumber,
   formatOrdinal,
+  joinFacts,
 } from "../../../../utils/format";
 
 interface Props extends Omit<RankingRow, "position"> {
@@ -50,14 +51,14 @@ export function RankingLine(place: Props): ReactNode {
       </Text>
       <Avatar name={name} inverted={pinned} />
       <View style={styles.words}>
-        <Text variant="listTitle" tone={tone} numberOfLines={2}>
-          {name}
+        <Text
+          variant="listTitle"
+          tone={tone}
+          numberOfLines={pinned ? undefined : 2}
+        >
+          {pinned ? joinFacts(name, note) : name}
         </Text>
-        {note ? (
-          <Text variant="caption" tone={quietTone}>
-            {note}
-          </Text>
-        ) : null}
+        {note && !pinned ? <Text variant="caption">{note}</Text> : null}
       </View>
       <Text variant="metric" tone={tone}>
         {formatNumber(points)}
