@@ -19,6 +19,8 @@ test("a link opened while signed out is followed after sign-in, and not for the 
   await expect(desk).toHaveURL(path);
 
   await button(desk, "Back").click();
+  await expect(button(desk, "All tools")).toBeVisible();
+  await expect(button(desk, "Back")).toBeHidden();
   await button(desk, "Profile and settings").click();
   await button(desk, "Sign out").click();
   await button(desk, "Sign out now").click();

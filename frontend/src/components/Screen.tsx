@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { NavigationContext } from "@react-navigation/native";
+import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { type ReactNode, use, useState } from "react";
 import {
   KeyboardAvoidingView,
@@ -38,10 +38,11 @@ interface Props {
 
 function useBackAction(back: Props["back"]): (() => void) | undefined {
   const navigation = use(NavigationContext);
-  // Read once: the stack's index also rises when another screen covers this one.
+  const route = use(NavigationRouteContext);
+  // Not the stack's index: after a web link, the first screen mounts already covered.
   const [pushed] = useState(() => {
     const state = navigation?.getState();
-    return state?.type === "stack" && state.index > 0;
+    return state?.type === "stack" && state.routes[0]?.key !== route?.key;
   });
   if (typeof back === "function") return back;
   return (back ?? pushed) ? () => navigation?.goBack() : undefined;
