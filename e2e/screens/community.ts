@@ -1,30 +1,12 @@
-import { createClient } from "../../backend/test/support/client.ts";
-
 const tap = (page, name, role = "button") =>
   page.getByRole(role, { name }).first().click();
-
-/** Fills "Training now" with those of a few members who did not come this morning. */
-async function checkSomeIn({ send }) {
-  async function signIn(name) {
-    const body = { email: `${name}@example.com`, password: "demo-password" };
-    return createClient(
-      send,
-      (await createClient(send).call("signIn", { body })).token,
-    );
-  }
-  const { code } = await (await signIn("ivo")).call("getCheckInCode");
-  for (const name of ["bruno", "carla", "tomas", "eva", "davi", "joao"]) {
-    await (await signIn(name)).post("/checkins", { code, method: "code" });
-  }
-}
 
 export default [
   {
     name: "feed",
     as: "member",
     path: "",
-    async open(page, server) {
-      await checkSomeIn(server);
+    async open(page) {
       await tap(page, "Community", "tab");
       await page.getByRole("list", { name: "Training now" }).waitFor();
     },

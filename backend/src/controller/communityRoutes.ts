@@ -38,7 +38,7 @@ export function serveCommunity({ on, ctx }: Api): void {
     listComments(ctx, actor, params.id, query.cursor),
   );
   on(routes.addComment, ({ actor, params, body }) =>
-    writeComment(ctx, actor, params.id, body.text),
+    writeComment(ctx, actor, params.id, body),
   );
   on(routes.removeComment, async ({ actor, params }) => {
     await eraseComment(ctx, actor.id, params.id);

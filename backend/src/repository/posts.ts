@@ -58,18 +58,22 @@ export function findComments(
   db: Queries,
   viewer: Viewer,
   postId: string,
-  { beforeSeq, limit }: Exclude<Selection, { id: string }>,
+  selection: Selection,
 ): Promise<AuthoredRow[]> {
-  return db
+  const comments = db
     .selectFrom("comment")
     .innerJoin("account", "account.id", "comment.authorId")
     .select(["comment.seq", "comment.id", "authorId", "text", "comment.at"])
     .select([...NAME_COLUMNS, isHidden("comment").as("hidden")])
     .where("postId", "=", postId)
-    .where(isVisible("comment", viewer))
-    .where("comment.seq", "<", beforeSeq ?? Number.MAX_SAFE_INTEGER)
+    .where(isVisible("comment", viewer));
+  if ("id" in selection) {
+    return comments.where("comment.id", "=", selection.id).execute();
+  }
+  return comments
+    .where("comment.seq", "<", selection.beforeSeq ?? Number.MAX_SAFE_INTEGER)
     .orderBy("comment.seq", "desc")
-    .limit(limit)
+    .limit(selection.limit)
     .execute();
 }
 

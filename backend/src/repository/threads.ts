@@ -131,6 +131,19 @@ export async function insertMessage(
   await db.insertInto("chatMessage").values(message).execute();
 }
 
+export async function replaceClipsWithText(
+  db: Queries,
+  authorId: string,
+  text: string,
+): Promise<void> {
+  await db
+    .updateTable("chatMessage")
+    .set({ mediaId: null, text })
+    .where("authorId", "=", authorId)
+    .where("mediaId", "is not", null)
+    .execute();
+}
+
 export function findMessage(
   db: Queries,
   id: string,

@@ -1,5 +1,4 @@
-import type { Authored } from "@gym-check/common";
-import { randomUUID } from "node:crypto";
+import type { Authored, NewComment } from "@gym-check/common";
 import { z } from "zod";
 import { deleteNotificationsAbout } from "../repository/notifications.ts";
 import {
@@ -12,6 +11,7 @@ import { spendAllowance } from "../security/throttle.ts";
 import { requireAccount } from "./accounts.ts";
 import { COMMUNITY_LIMITS } from "./communityLimits.ts";
 import type { Context } from "./context.ts";
+import { idOfDraft } from "./drafts.ts";
 import { notify } from "./notify.ts";
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from "./paging.ts";
 import { requireVisiblePost, toAuthored } from "./posts.ts";
@@ -36,16 +36,20 @@ export function writeComment(
   ctx: Context,
   author: Viewer,
   postId: string,
-  text: string,
+  draft: NewComment,
 ): Promise<Authored> {
+  const request = { ...draft, postId };
+  const id = idOfDraft("comment", author.id, request);
   return ctx.db.write(async (tx) => {
+    const [earlier] = await findComments(tx, author, postId, { id });
+    if (earlier) return toAuthored(author, earlier);
     await spendAllowance(tx, COMMUNITY_LIMITS.comments, author.id);
     const post = await requireVisiblePost(tx, author, postId);
     const account = await requireAccount(tx, author.id);
     const comment = {
-      id: randomUUID(),
+      id,
       authorId: author.id,
-      text,
+      text: draft.text,
       at: Date.now(),
     };
     await insertComment(tx, { ...comment, postId });

@@ -3,6 +3,7 @@ import { deleteAccountRow, insertAccount } from "../repository/accounts.ts";
 import { insertErasedIdentity } from "../repository/erasedIdentities.ts";
 import { readGym } from "../repository/gym.ts";
 import { moveLedger } from "../repository/ledgerOwner.ts";
+import { replaceClipsWithText } from "../repository/threads.ts";
 import { announceAccessChange } from "../security/tokens.ts";
 import {
   assertNotLastAdmin,
@@ -40,6 +41,8 @@ export async function eraseAccount(
       if (value !== null)
         await insertErasedIdentity(tx, identityHash(gym, kind, value));
     }
+    // A staff clip's message stays in the member's thread, whose unread count would stick at a gap.
+    await replaceClipsWithText(tx, accountId, "This audio was deleted.");
     await deleteAccountRow(tx, accountId);
     await announceAccessChange(tx, accountId);
   });

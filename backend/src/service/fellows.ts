@@ -8,10 +8,15 @@ import type { Context } from "./context.ts";
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from "./paging.ts";
 import { Refusal } from "./refusal.ts";
 
-/** Staff see real names, and go by their own. */
+/** Staff see real names, and go by their own, except that a promotion must not unmask earlier posts. */
 export function nameFor(viewer: Viewer, person: NamedRow): string {
-  const betweenMembers = viewer.role === "member" && person.role === "member";
-  return betweenMembers ? displayName(person) : fullName(person);
+  const goesByChoice =
+    person.role === "member" ||
+    person.displayMode === "nickname" ||
+    person.displayMode === "hidden";
+  return viewer.role === "member" && goesByChoice
+    ? displayName(person)
+    : fullName(person);
 }
 
 export async function listTaggable(

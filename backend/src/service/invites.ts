@@ -7,7 +7,6 @@ import {
   type InviteState,
   type NewInvite,
 } from "@gym-check/common";
-import { randomUUID } from "node:crypto";
 import type { Queries } from "../db/database.ts";
 import {
   findInvites,
@@ -20,6 +19,7 @@ import type { Viewer } from "../repository/visibility.ts";
 import { spendAllowance } from "../security/throttle.ts";
 import { COMMUNITY_LIMITS } from "./communityLimits.ts";
 import type { Context } from "./context.ts";
+import { idOfDraft } from "./drafts.ts";
 import { nameFor, requireTaggable } from "./fellows.ts";
 import { notify } from "./notify.ts";
 import {
@@ -50,6 +50,9 @@ export function sendInvite(
 ): Promise<Invite> {
   return ctx.db.write(async (tx) => {
     const nowMs = Date.now();
+    const id = idOfDraft("invite", sender.id, request);
+    const [earlier] = await findInvites(tx, sender, nowMs, { id });
+    if (earlier) return readInvite(tx, sender, id, nowMs);
     const at = Date.parse(request.at);
     if (at <= nowMs || at > nowMs + MAX_INVITE_LEAD_DAYS * DAY_MS) {
       throw new Refusal(
@@ -60,7 +63,6 @@ export function sendInvite(
     }
     await spendAllowance(tx, COMMUNITY_LIMITS.invitations, sender.id);
     const toIds = await requireTaggable(tx, sender, request.toIds);
-    const id = randomUUID();
     await insertInvite(tx, { id, fromId: sender.id, at }, toIds);
     await notify(tx, {
       to: toIds,

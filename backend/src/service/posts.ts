@@ -5,7 +5,6 @@ import {
   type NewPost,
   type Post,
 } from "@gym-check/common";
-import { randomUUID } from "node:crypto";
 import { z } from "zod";
 import type { Queries } from "../db/database.ts";
 import { deleteNotificationsAbout } from "../repository/notifications.ts";
@@ -22,6 +21,7 @@ import type { Viewer } from "../repository/visibility.ts";
 import { spendAllowance } from "../security/throttle.ts";
 import { COMMUNITY_LIMITS } from "./communityLimits.ts";
 import type { Context } from "./context.ts";
+import { idOfDraft } from "./drafts.ts";
 import { nameFor, requireTaggable } from "./fellows.ts";
 import { attachPhoto } from "./media.ts";
 import { notify } from "./notify.ts";
@@ -67,12 +67,15 @@ export async function requireVisiblePost(
 export function publishPost(
   ctx: Context,
   author: Viewer,
-  { text, mediaId, taggedIds = [] }: NewPost,
+  draft: NewPost,
 ): Promise<Post> {
+  const { text, mediaId, taggedIds = [] } = draft;
+  const id = idOfDraft("post", author.id, draft);
   return ctx.db.write(async (tx) => {
+    const [earlier] = await findPosts(tx, author, { id });
+    if (earlier) return readPost(tx, author, id);
     await spendAllowance(tx, COMMUNITY_LIMITS.posts, author.id);
     const tagged = await requireTaggable(tx, author, taggedIds);
-    const id = randomUUID();
     const authorId = author.id;
     await insertPost(tx, { id, authorId, text, at: Date.now() }, tagged);
     if (mediaId) await attachPhoto(tx, { mediaId, authorId, postId: id });

@@ -243,3 +243,25 @@ test("a clip is heard by its thread alone, is sent once, and must be the sender'
     type: "message.refused",
   });
 });
+
+test("a deleted instructor's clip is erased, and leaves a line that the member can mark as read", async () => {
+  const { ana, ivo, connect } = await openChatGym();
+  const clip = await uploadAs(ivo, await audioClip());
+  await (await connect(ivo)).say(ana.id, { mediaId: clip.id });
+  await ivo.call("deleteMe", { body: { confirmation: "DELETE" } });
+
+  expect((await ana.get(clip.url)).status).toBe(404);
+  expect((await messagesOf(ana, ana.id)).messages).toMatchObject([
+    {
+      seq: 1,
+      authorName: "Gym team",
+      text: "This audio was deleted.",
+      clip: null,
+    },
+  ]);
+  await ana.call("markThreadRead", {
+    params: { id: ana.id },
+    body: { seq: 1 },
+  });
+  expect((await ana.call("listThreads")).unreadCount).toBe(0);
+});

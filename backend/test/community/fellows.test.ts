@@ -205,3 +205,28 @@ describe("Training now", () => {
     expect([names.length, names[0]]).toEqual([200, "Ana"]);
   });
 });
+
+test("joining the staff does not put a real name on what a member posted under another", async () => {
+  const { gym, ana, bruno, carla } = await openCommunity();
+  await carla.patch("/me", { displayMode: "hidden" });
+  for (const member of [carla, bruno]) {
+    await member.post("/posts", { text: "Leg day" });
+    await gym.admin.patch(`/admin/members/${member.id}`, {
+      role: "instructor",
+    });
+  }
+  expect((await ana.call("listPosts")).posts).toMatchObject([
+    { authorName: "Tank", byStaff: true },
+    { authorName: "Gym member", byStaff: true },
+  ]);
+});
+
+test("a nickname is one visible line, in any script", async () => {
+  const { ana } = await openCommunity();
+  const statusOf = async (nickname) =>
+    (await ana.patch("/me", { nickname })).status;
+  for (const nickname of ["\u200b\u200b", "a\nb", "\u202eTank"])
+    expect(await statusOf(nickname)).toBe(400);
+  for (const nickname of ["🏋️‍♀️", "مريم", "<b>Tank</b>"])
+    expect(await statusOf(nickname)).toBe(200);
+});

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import {
   acknowledged,
+  draftId,
   id,
   idParams,
   instant,
@@ -37,6 +38,7 @@ const post = authored.extend({
 export type Post = z.infer<typeof post>;
 
 export const newPost = z.strictObject({
+  draftId,
   text: text("Post", MAX_POST_LENGTH),
   mediaId: id.nullish(),
   taggedIds: z
@@ -47,8 +49,10 @@ export const newPost = z.strictObject({
 export type NewPost = z.infer<typeof newPost>;
 
 export const newComment = z.strictObject({
+  draftId,
   text: text("Comment", MAX_COMMENT_LENGTH),
 });
+export type NewComment = z.infer<typeof newComment>;
 
 export const feedRoutes = {
   listPosts: route({

@@ -1,5 +1,13 @@
 import { z } from "zod";
-import { id, idParams, instant, next, pageQuery, search } from "./fields.ts";
+import {
+  draftId,
+  id,
+  idParams,
+  instant,
+  next,
+  pageQuery,
+  search,
+} from "./fields.ts";
 import { route } from "./route.ts";
 
 export const MAX_INVITEES = 10;
@@ -30,6 +38,7 @@ const invite = z.object({
 export type Invite = z.infer<typeof invite>;
 
 export const newInvite = z.strictObject({
+  draftId,
   toIds: z
     .array(id)
     .min(1, "Choose at least one member")

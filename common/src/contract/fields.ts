@@ -6,6 +6,8 @@ export const PAGE_SIZE = 50;
 export const SERVER_TIME_HEADER = "x-server-time";
 
 export const id = z.uuid("Not a valid id").toLowerCase();
+/** Made by the client. A request repeated with the same one returns the first result. */
+export const draftId = id.optional();
 export const idParams = z.object({ id });
 export const instant = z.iso.datetime({
   offset: true,

@@ -20,12 +20,19 @@ export const notificationCategory = z.enum([
 ]);
 export type NotificationCategory = z.infer<typeof notificationCategory>;
 
+// Line breaks and direction overrides would garble the sentences that a name is set in.
+function isReadableLine(name: string): boolean {
+  return (
+    /[^\s\p{Cf}]/u.test(name) &&
+    !/[\p{Cc}\u2028-\u202e\u2066-\u2069]/u.test(name)
+  );
+}
+
 export const firstName = text("First name", 80);
 export const lastName = text("Last name", 80);
-export const nickname = text("Nickname", 20).min(
-  2,
-  "Nickname needs at least 2 characters",
-);
+export const nickname = text("Nickname", 20)
+  .min(2, "Nickname needs at least 2 characters")
+  .refine(isReadableLine, "Nickname needs one line of visible characters");
 export const email = z
   .string("E-mail is required")
   .trim()

@@ -3,7 +3,3 @@ import type { UploadFile } from "./uploadForm";
 export function toClipFile(uri: string): UploadFile {
   return { uri, name: "clip.webm", mimeType: "audio/webm" };
 }
-
-export function eraseClipFile({ uri }: UploadFile): void {
-  URL.revokeObjectURL(uri);
-}

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_SIDE_PX } from "@gym-check/common";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { eraseTemporaryFile } from "./temporaryFile";
 
 const JPEG_QUALITY = 0.9;
 
@@ -31,5 +32,7 @@ export async function pickPhoto(): Promise<Photo | null> {
     return { uri, aspectRatio: width / height };
   } finally {
     context.release();
+    // The picker hands over a copy in the app's cache, with all its metadata.
+    eraseTemporaryFile(original);
   }
 }

@@ -36,9 +36,19 @@ export function formatOrdinal(position: number): string {
   return `${formatNumber(position)}${suffix ?? "th"}`;
 }
 
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const LEFT_TO_RIGHT_MARK = "\u200e";
+
+/** Keeps an Arabic or Hebrew name from turning round the English line that it is in. */
+export function leftToRight(words: string): string {
+  return RIGHT_TO_LEFT_LETTER.test(words)
+    ? LEFT_TO_RIGHT_MARK + words + LEFT_TO_RIGHT_MARK
+    : words;
+}
+
 /** Joins the facts that are present with a middle dot. */
 export function joinFacts(
   ...facts: (string | false | null | undefined)[]
 ): string {
-  return facts.filter(Boolean).join(" · ");
+  return facts.flatMap((fact) => (fact ? leftToRight(fact) : [])).join(" · ");
 }

@@ -46,6 +46,7 @@ test("a failed upload keeps the draft, and Retry sends the photo only until it h
   photos.choice = PHOTO;
   await tap("Add photo");
   await screen.findByLabelText("The photo for your post");
+  expect(photos.cached()).toHaveLength(1);
 
   for (const [failingPath, button] of [
     ["/media", "Post"],
@@ -71,6 +72,39 @@ test("a failed upload keeps the draft, and Retry sends the photo only until it h
     `"Authorization":"Bearer ${ana.token}"`,
   );
   expect(network.sent("POST", "/media")).toHaveLength(2);
+  expect(photos.cached()).toEqual([]);
+});
+
+test("a post and a comment whose replies were lost are stored once when sent again", async () => {
+  const { ana } = await openCommunity();
+  const loseNextReply = () => {
+    network.intercept = async ({ method }, forward) => {
+      if (method !== "POST") return forward();
+      network.intercept = undefined;
+      await forward();
+      return Response.json(
+        { code: "gateway", message: "No reply" },
+        { status: 504, headers: { "x-server-time": String(Date.now()) } },
+      );
+    };
+  };
+  await openCommunityTab(ana);
+  await tap("New post");
+  await fill("Your post", "Once");
+  loseNextReply();
+  await tap("Post");
+  await tap("Retry");
+
+  await tap("Comment on post by Ana");
+  await fill("Add a comment", "Only once");
+  loseNextReply();
+  await tap("Send");
+  await sees("No reply");
+  await tap("Send");
+  await screen.findByDisplayValue("");
+  expect((await ana.call("listPosts")).posts).toMatchObject([
+    { text: "Once", commentCount: 1 },
+  ]);
 });
 
 test("offline, posting waits and the draft stays", async () => {

@@ -2,6 +2,7 @@ import {
   formatClock,
   formatOrdinal,
   formatSigned,
+  joinFacts,
 } from "../../src/utils/format";
 import {
   formatDateTime,
@@ -36,4 +37,9 @@ test("days are named as written, and instants on the gym's clock", () => {
   expect(formatDateTime("2027-03-13T01:30:00Z", "America/Sao_Paulo")).toBe(
     "Friday 12 March · 22:30",
   );
+});
+
+test("a right-to-left name is fenced off from the facts around it", () => {
+  expect(joinFacts("مريم", false, "06:20")).toBe("\u200eمريم\u200e · 06:20");
+  expect(joinFacts("Ana", null, "06:20")).toBe("Ana · 06:20");
 });

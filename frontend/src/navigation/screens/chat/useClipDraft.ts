@@ -1,10 +1,10 @@
-import { MAX_AUDIO_SEC } from "@gym-check/common";
+import { MAX_AUDIO_SEC, refusal } from "@gym-check/common";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useUploadMediaMutation } from "../../../api/mediaApi";
 import { sendMessage } from "../../../api/sendMessage";
-import { eraseClipFile } from "../../../device/clipFile";
 import { isMicrophoneDenied, useMicrophone } from "../../../device/microphone";
+import { eraseTemporaryFile } from "../../../device/temporaryFile";
 import type { UploadFile } from "../../../device/uploadForm";
 
 const TICK_MS = 250;
@@ -64,7 +64,7 @@ export function useClipDraft(threadId: string, isWatched: boolean): ClipDraft {
     // A recording that failed has no file to erase.
     if (current)
       (current.file ??= microphone.stop())
-        .then(eraseClipFile)
+        .then(eraseTemporaryFile)
         .catch(() => undefined);
     setError(reason);
     setPhase("none");
@@ -92,6 +92,9 @@ export function useClipDraft(threadId: string, isWatched: boolean): ClipDraft {
       });
       discard();
     } catch (failure) {
+      // A clip held for a day outlives its upload, so Retry sends the file again.
+      if (refusal.safeParse(failure).data?.code === "media_unusable")
+        current.mediaId = undefined;
       setError(failure);
       setPhase("held");
     }

@@ -7,6 +7,7 @@ import {
   type TaggableMember,
 } from "@gym-check/common";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useCreateInviteMutation } from "../../../api/communityApi";
@@ -28,6 +29,7 @@ export function NewInviteScreen({
   const store = useAppStore();
   const timeZone = useTimeZone();
   const [invitees, setInvitees] = useState<TaggableMember[]>([]);
+  const [draftId] = useState(randomUUID);
   const [createInvite, sending] = useCreateInviteMutation();
   const { control, handleSubmit } = useForm<NewInvite>({
     resolver: zodResolver(newInvite),
@@ -37,8 +39,8 @@ export function NewInviteScreen({
     },
   });
 
-  async function send(body: NewInvite): Promise<void> {
-    const { error } = await createInvite({ body });
+  async function send(draft: NewInvite): Promise<void> {
+    const { error } = await createInvite({ body: { ...draft, draftId } });
     if (!error) navigation.goBack();
   }
 

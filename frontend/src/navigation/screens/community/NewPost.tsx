@@ -7,7 +7,8 @@ import {
   type TaggableMember,
 } from "@gym-check/common";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, useState, type ReactElement } from "react";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useCreatePostMutation } from "../../../api/communityApi";
 import { useUploadMediaMutation } from "../../../api/mediaApi";
@@ -20,6 +21,7 @@ import {
   Screen,
 } from "../../../components";
 import type { Photo } from "../../../device/photoPicker";
+import { eraseTemporaryFile } from "../../../device/temporaryFile";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { formatNumber } from "../../../utils/format";
 import type { ScreenProps } from "../../params";
@@ -35,6 +37,7 @@ export function NewPostScreen({
     resolver: zodResolver(newPost),
     defaultValues: { text: route.params?.text ?? "" },
   });
+  const [draftId] = useState(randomUUID);
   const text = useWatch({ control, name: "text" });
   const [photo, setPhoto] = useState<Photo | null>(null);
   const [tagged, setTagged] = useState<TaggableMember[]>([]);
@@ -44,6 +47,10 @@ export function NewPostScreen({
   const [createPost] = useCreatePostMutation();
   const uploaded = useRef<{ uri: string; id: string }>(null);
   const hasDraft = formState.isDirty || photo !== null || tagged.length > 0;
+
+  useEffect(() => {
+    if (photo) return () => eraseTemporaryFile(photo);
+  }, [photo]);
 
   // A retry after a failed post does not send the photo a second time.
   async function uploadOnce({ uri }: Photo): Promise<string> {
@@ -60,7 +67,9 @@ export function NewPostScreen({
     try {
       const mediaId = photo && (await uploadOnce(photo));
       const taggedIds = tagged.map((member) => member.id);
-      await createPost({ body: { ...draft, mediaId, taggedIds } }).unwrap();
+      await createPost({
+        body: { ...draft, draftId, mediaId, taggedIds },
+      }).unwrap();
       navigation.goBack();
     } catch (error) {
       // A draft left open for a day outlives its upload, so Retry sends the photo again.

@@ -1,5 +1,6 @@
 import { MAX_COMMENT_LENGTH } from "@gym-check/common";
-import type { ReactElement } from "react";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactElement } from "react";
 import {
   useAddCommentMutation,
   useGetPostQuery,
@@ -28,12 +29,18 @@ export function PostCommentsScreen({
   const post = useGetPostQuery({ params }, FRESH);
   const comments = useListCommentsInfiniteQuery({ params }, FRESH);
   const [addComment] = useAddCommentMutation();
+  const [draftId, setDraftId] = useState(randomUUID);
   const menu = useSubjectMenu();
   // The cache keeps the last copy of a post that is now deleted, hidden or blocked.
   const isGone =
     post.error !== undefined &&
     "status" in post.error &&
     post.error.status === 404;
+
+  async function send(text: string): Promise<void> {
+    await addComment({ params, body: { draftId, text } }).unwrap();
+    setDraftId(randomUUID());
+  }
 
   return (
     <Screen
@@ -44,7 +51,7 @@ export function PostCommentsScreen({
           <Composer
             label="Add a comment"
             maxLength={MAX_COMMENT_LENGTH}
-            onSend={(text) => addComment({ params, body: { text } }).unwrap()}
+            onSend={send}
           />
         )
       }

@@ -9,6 +9,7 @@ import { useLiveConnection } from "../../../hooks/useLiveConnection";
 import { useUser } from "../../../hooks/useUser";
 import { useAppDispatch } from "../../../store/hooks";
 import { spacing } from "../../../theme";
+import { leftToRight } from "../../../utils/format";
 import { isOnScreen, openSubject, STALE_TAGS } from "./subjects";
 
 const SHOWN_FOR_MS = 6000;
@@ -64,7 +65,7 @@ function Banner({ notification, onClose }: BannerProps): ReactNode {
         <Tappable onPress={open} style={styles.words}>
           <Text variant="micro">{CATEGORY_LABELS[notification.category]}</Text>
           <Text variant="listTitle" numberOfLines={2}>
-            {notification.title}
+            {leftToRight(notification.title)}
           </Text>
           {notification.body ? (
             <Text variant="small" tone="secondary" numberOfLines={2}>

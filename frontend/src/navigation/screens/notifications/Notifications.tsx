@@ -15,7 +15,7 @@ import { CATEGORY_LABELS } from "../../../constants/notificationCategories";
 import { useUser } from "../../../hooks/useUser";
 import { serverNowMs } from "../../../store/clockSlice";
 import { useAppStore } from "../../../store/hooks";
-import { joinFacts } from "../../../utils/format";
+import { joinFacts, leftToRight } from "../../../utils/format";
 import { formatAge } from "../../../utils/formatDate";
 import { openSubject } from "./subjects";
 
@@ -47,7 +47,7 @@ export function NotificationsScreen(): ReactNode {
         renderItem={({ id, category, title, body, subject, at }) => (
           <ListRow
             eyebrow={joinFacts(CATEGORY_LABELS[category], formatAge(at, nowMs))}
-            title={title}
+            title={leftToRight(title)}
             detail={body}
             trailing={
               id >= firstNewId ? <Chip selected label="New" /> : undefined

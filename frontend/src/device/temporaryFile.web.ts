@@ -1,0 +1,3 @@
+export function eraseTemporaryFile({ uri }: { uri: string }): void {
+  URL.revokeObjectURL(uri);
+}
