@@ -2,7 +2,7 @@
 // It never touches the API, whose address is outside its scope.
 
 const CACHE_NAME = "gym-check-app";
-const PAGE_URL = self.registration.scope;
+const PAGE_URL = new URL("./", self.location).href;
 const SCOPE_PATH = new URL(PAGE_URL).pathname;
 
 // The export lists its files nowhere, but the page and its scripts name each one in quotes.
@@ -65,7 +65,9 @@ self.addEventListener("activate", (event) => {
 
 self.addEventListener("fetch", (event) => {
   const { request } = event;
-  if (request.method !== "GET" || !request.url.startsWith(PAGE_URL)) return;
+  const { origin, pathname } = new URL(request.url);
+  const isOfTheApp = `${origin}${pathname}/`.startsWith(PAGE_URL);
+  if (request.method !== "GET" || !isOfTheApp) return;
   if (request.mode !== "navigate") {
     event.respondWith(storedOrFetched(request.url, request));
     return;

@@ -1,4 +1,4 @@
-import { extname } from "node:path";
+import { basename, extname } from "node:path";
 import helmet from "@fastify/helmet";
 import staticFiles from "@fastify/static";
 import type { FastifyInstance } from "fastify";
@@ -63,6 +63,8 @@ export async function servePages(
         decorateReply: false,
         preCompressed: true,
         setHeaders(reply, path) {
+          if (basename(path).startsWith("sw.js"))
+            reply.header("service-worker-allowed", "/app");
           if (FINGERPRINTED.test(path))
             reply.header(
               "cache-control",

@@ -1,30 +1,38 @@
 import type { ClaimForThisTab, TabClaim } from "./tabClaim";
 
-/** On a reload, the page before this one can still hold the lock for a moment. */
-const LOCK_WAIT_MS = 1000;
+const LOCK_TRIES = 5;
+const LOCK_RETRY_MS = 300;
 
 let release: (() => void) | undefined;
 
 /** The browser frees a lock when its tab closes or crashes. */
-function claimByLock({ name, takeOver, onLost }: TabClaim): Promise<boolean> {
-  const options = takeOver
-    ? { steal: true }
-    : { signal: AbortSignal.timeout(LOCK_WAIT_MS) };
-  return new Promise((answer) => {
+function tryLock({ name, takeOver, onLost }: TabClaim): Promise<boolean> {
+  const options = takeOver ? { steal: true } : { ifAvailable: true };
+  return new Promise((answer, fail) => {
     let isHeld = false;
-    const hold = (): Promise<void> =>
+    const hold = (lock: Lock | null): Promise<void> =>
       new Promise((letGo) => {
+        answer(lock !== null);
+        if (!lock) return letGo();
         isHeld = true;
         release = () => {
           isHeld = false;
           letGo();
         };
-        answer(true);
       });
     navigator.locks
       .request(name, options, hold)
-      .catch(() => (isHeld ? onLost() : answer(false)));
+      .catch((error: Error) => (isHeld ? onLost() : fail(error)));
   });
+}
+
+/** On a reload, the page before this one can still hold the lock for a moment. */
+async function claimByLock(claim: TabClaim): Promise<boolean> {
+  for (let tries = 1; tries < LOCK_TRIES; tries += 1) {
+    if (await tryLock(claim)) return true;
+    await new Promise((resume) => setTimeout(resume, LOCK_RETRY_MS));
+  }
+  return tryLock(claim);
 }
 
 /** Without a lock nobody can tell whether another tab is alive, so the newest always takes over. */

@@ -1,7 +1,4 @@
-import {
-  getPathFromState,
-  type LinkingOptions,
-} from "@react-navigation/native";
+import type { LinkingOptions } from "@react-navigation/native";
 import { Platform } from "react-native";
 import type { RootState } from "../store/rootReducer";
 import type { Audience, ScreenEntry } from "./area";
@@ -62,9 +59,6 @@ export function linkingFor(
   return {
     enabled: Platform.OS === "web",
     prefixes: [],
-    // Without its last slash, Home's address is outside the service worker's scope and does not open offline.
-    getPathFromState: (state, options) =>
-      getPathFromState(state, options).replace(/^\/app(?=\?|$)/, "/app/"),
     config: {
       path: "app",
       initialRouteName: screens[0]?.name,
