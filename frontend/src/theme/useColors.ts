@@ -1,5 +1,5 @@
-import { useColorScheme } from "react-native";
 import { type Colors, darkColors, lightColors } from "./palette";
+import { useColorScheme } from "./useColorScheme";
 
 export function useColors(): Colors {
   return useColorScheme() === "dark" ? darkColors : lightColors;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { useColorScheme } from "react-native";
 import { radii, spacing, useColors } from "../../theme";
+import { useColorScheme } from "../../theme/useColorScheme";
 import { useFieldBox } from "../FieldFrame";
 import type { PickerProps } from "./pickerProps";
 
