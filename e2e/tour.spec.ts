@@ -37,7 +37,7 @@ function findLayoutFaults() {
 test.use({ serverOptions: SAMPLE_SERVER, timezoneId: "UTC" });
 
 for (const { area, stops } of areas) {
-  test(`${area}: every screen passes axe in light and dark, fits 320 points and has large targets`, async ({
+  test(`${area}: every screen passes axe in light and dark, fits a narrow phone and has large targets`, async ({
     server,
     openApp,
   }) => {

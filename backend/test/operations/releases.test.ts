@@ -25,11 +25,9 @@ test.each(readdirSync(FIXTURES))(
 
     setNow(savedAt);
     const server = await startApp(location);
-    const { token } = await server
-      .as()
-      .call("signIn", {
-        body: { email: "ana@example.com", password: "demo-password" },
-      });
+    const { token } = await server.as().call("signIn", {
+      body: { email: "ana@example.com", password: "demo-password" },
+    });
     const ana = server.as(token);
     for (const [path, body] of Object.entries(replies))
       expect((await ana.get(path)).body, path).toMatchObject(body);

@@ -61,11 +61,9 @@ async function enrolZelda(gym) {
   const { token } = await gym.anonymous.call("signIn", {
     body: { email, inviteCode },
   });
-  await gym
-    .as(token)
-    .call("activate", {
-      body: { confirmsAdult: true, birthDate, password: gym.admin.password },
-    });
+  await gym.as(token).call("activate", {
+    body: { confirmsAdult: true, birthDate, password: gym.admin.password },
+  });
   const zelda = await gym.signIn(email);
   await zelda.call("updateMe", {
     body: { displayMode: "nickname", nickname, assessmentConsent: true },

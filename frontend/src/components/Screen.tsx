@@ -1,5 +1,8 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from "@react-navigation/native";
 import { type ReactNode, use, useState } from "react";
 import {
   KeyboardAvoidingView,
