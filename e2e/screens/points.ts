@@ -1,18 +1,8 @@
 const press = (name) => (page) =>
   page.getByRole("button", { name }).first().click();
 
-async function collectMedals(page) {
-  await page.getByRole("button", { name: /^[\d,]+ points/ }).waitFor();
-  await page.waitForLoadState("networkidle");
-  const collect = page.getByRole("button", { name: "Collect medal" });
-  while (await collect.isVisible()) {
-    await collect.click();
-    await page.waitForTimeout(500);
-  }
-}
-
 export default [
-  { name: "home", as: "member", path: "", open: collectMedals },
+  { name: "home", as: "member", path: "" },
   { name: "statement", as: "member", open: press(/^[\d,]+ points/) },
   { name: "rules", as: "member", open: press("How points work") },
   { name: "ranking", as: "member", path: "ranking" },

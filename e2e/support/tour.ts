@@ -1,5 +1,6 @@
 import { readdirSync } from "node:fs";
 import { basename } from "node:path";
+import { createClient } from "../../backend/test/support/client.ts";
 
 const screensDir = new URL("../screens/", import.meta.url);
 
@@ -33,8 +34,20 @@ export const areas = await Promise.all(
   })),
 );
 
+/** A new medal's dialog would cover whichever screen comes first. */
+async function collectMedals(server) {
+  const { token } = await createClient(server.send).call("signIn", {
+    body: SAMPLE_PEOPLE.member,
+  });
+  const member = createClient(server.send, token);
+  for (const { month } of (await member.call("listMedals")).medals) {
+    await member.post(`/medals/${month}/announced`);
+  }
+}
+
 /** Yields each stop with its page, once that has settled. */
 export async function* visit(stops, server, openAs) {
+  await collectMedals(server);
   const pages = new Map();
   for (const stop of stops) {
     if (!pages.has(stop.as))
