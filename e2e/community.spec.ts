@@ -1,8 +1,8 @@
 import sharp from "sharp";
 import { phonePhoto } from "../backend/test/support/media.ts";
 import { expect, test } from "./support/fixtures.ts";
+import { button } from "./support/steps.ts";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const member = (page, name) => page.getByRole("checkbox", { name });
 const openTab = (page, name) => page.getByRole("tab", { name }).click();
 

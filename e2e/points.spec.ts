@@ -5,10 +5,10 @@ import {
   openChallenge,
 } from "../frontend/test/points/history.ts";
 import { expect, test } from "./support/fixtures.ts";
+import { button } from "./support/steps.ts";
 
 test.use({ serverOptions: { now: FRIDAY_EVENING } });
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const shown = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 const place = (page, name) => page.getByRole("group", { name, exact: true });

@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures.ts";
+import { button } from "./support/steps.ts";
 
 /** Runs in the page. Headless Chromium has no notification centre, so that is recorded instead. */
 function watchAlerts(permission) {
@@ -20,7 +21,6 @@ function watchAlerts(permission) {
 }
 
 const seen = (page) => page.evaluate(() => window.seen);
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const sheet = (page) => page.getByRole("dialog", { name: "Rest timer" });
 
 function setVisibility(page, state) {

@@ -13,8 +13,7 @@ const tapListeners = new Set();
 let handler;
 let lastResponse;
 
-/** The system's notifications, with each platform's documented quirks. */
-export const notifications = {
+const initialState = () => ({
   /** "granted", "undetermined" or "denied". */
   permission: "granted",
   /** What the member answers to the system's prompt. */
@@ -37,6 +36,11 @@ export const notifications = {
   requests: [],
   /** Every alert that the member was shown, as `{id, atMs, title, body, sound, vibrates}`. */
   rung: [],
+});
+
+/** The system's notifications, with each platform's documented quirks. */
+export const notifications = {
+  ...initialState(),
 
   /** The alarms that will go off, as `{id, firesAtMs, request}`. */
   armed: () => [...notifications.listed.values()].filter((a) => a.isArmed),
@@ -67,21 +71,7 @@ export const notifications = {
 
   reset() {
     lastResponse = null;
-    Object.assign(notifications, {
-      permission: "granted",
-      acceptsPrompt: true,
-      prompts: 0,
-      iosSettings: {},
-      allowsExactAlarms: true,
-      doNotDisturb: false,
-      holdsAlarmsBack: false,
-      channels: new Map(),
-      categories: new Map(),
-      listed: new Map(),
-      tray: new Map(),
-      requests: [],
-      rung: [],
-    });
+    Object.assign(notifications, initialState());
   },
 };
 
