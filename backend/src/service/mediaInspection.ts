@@ -22,7 +22,7 @@ export interface InspectedMedia {
 
 /** Judges a file by its content; its name and declared type count for nothing. */
 export function inspectMedia(file: Buffer): Promise<InspectedMedia> {
-  return hasPhotoSignature(file) ? cleanPhoto(file) : measureAudio(file);
+  return hasPhotoSignature(file) ? cleanPhoto(file) : cleanAudio(file);
 }
 
 // sharp also parses SVG, TIFF and more, so it is given only these three.
@@ -65,15 +65,9 @@ async function cleanPhoto(file: Buffer): Promise<InspectedMedia> {
   };
 }
 
-async function measureAudio(file: Buffer): Promise<InspectedMedia> {
-  const clip = await readClip(file).catch(() => null);
-  if (!clip) {
-    throw new Refusal(
-      415,
-      "unsupported_media",
-      "Send a JPEG, PNG or WebP photo, or an m4a or WebM audio clip",
-    );
-  }
+async function cleanAudio(file: Buffer): Promise<InspectedMedia> {
+  const { openClip } = await import("./audioClip.ts");
+  const clip = await openClip(file).catch(refuseUnknownFile);
   if (file.length > MAX_AUDIO_BYTES) {
     throw new Refusal(
       413,
@@ -91,32 +85,19 @@ async function measureAudio(file: Buffer): Promise<InspectedMedia> {
   return {
     kind: "audio",
     contentType: clip.contentType,
-    bytes: file,
+    bytes: await clip.copySound().catch(refuseUnknownFile),
     widthPx: null,
     heightPx: null,
     durationMs: Math.round(clip.durationSec * 1000),
   };
 }
 
-async function readClip(
-  file: Buffer,
-): Promise<{ contentType: string; durationSec: number } | null> {
-  const { BufferSource, Input, MP4, WEBM } = await import("mediabunny");
-  const input = new Input({
-    source: new BufferSource(file),
-    formats: [MP4, WEBM],
-  });
-  try {
-    const tracks = await input.getTracks();
-    if (!tracks.every((track) => track.isAudioTrack())) return null;
-    // Read from the packets, since browsers write no duration in the header.
-    const durationSec = await input.computeDuration();
-    if (!(durationSec > 0)) return null;
-    const isMp4 = (await input.getFormat()) === MP4;
-    return { contentType: isMp4 ? "audio/mp4" : "audio/webm", durationSec };
-  } finally {
-    input.dispose();
-  }
+function refuseUnknownFile(): never {
+  throw new Refusal(
+    415,
+    "unsupported_media",
+    "Send a JPEG, PNG or WebP photo, or an m4a or WebM audio clip",
+  );
 }
 
 function refuseDamagedPhoto(): never {

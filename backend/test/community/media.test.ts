@@ -4,6 +4,12 @@ import {
   MAX_AUDIO_BYTES,
   MAX_PHOTO_BYTES,
 } from "@gym-check/common";
+import {
+  ALL_FORMATS,
+  BufferSource,
+  EncodedPacketSink,
+  Input,
+} from "mediabunny";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { tidyUp } from "../../src/service/housekeeping.ts";
@@ -95,7 +101,46 @@ describe("photos", () => {
   });
 });
 
+async function soundOf(file) {
+  const input = new Input({
+    source: new BufferSource(file),
+    formats: ALL_FORMATS,
+  });
+  const track = await input.getPrimaryAudioTrack();
+  const packets = await Array.fromAsync(new EncodedPacketSink(track).packets());
+  return packets.map(
+    ({ data, timestamp }) => `${timestamp.toFixed(3)} ${data.join()}`,
+  );
+}
+
 describe("audio", () => {
+  test.each([
+    ["m4a", 0],
+    // An iPhone's encoder starts before zero.
+    ["m4a", -2112 / 48_000],
+    ["webm", 0],
+  ])(
+    "%s from %d s keeps its sound and loses its location, tags and track name",
+    async (container, startSec) => {
+      const { gym, ana } = await openCommunity();
+      const secrets = ["-23.5500-046.6300/", "Secret Title", "Secret Street"];
+      const [place, title, trackName] = secrets;
+      const tags = {
+        title,
+        raw: { [container === "m4a" ? "©xyz" : "LOCATION"]: place },
+      };
+      const clip = await audioClip(1, container, { tags, trackName, startSec });
+      const secretsIn = (file) => secrets.filter((text) => file.includes(text));
+      expect(secretsIn(clip)).toEqual(secrets);
+
+      await uploadAs(ana, clip);
+
+      const [{ bytes }] = await storedMedia(gym);
+      expect(secretsIn(bytes)).toEqual([]);
+      expect(await soundOf(bytes)).toEqual(await soundOf(clip));
+    },
+  );
+
   test.each([
     ["m4a", "audio/mp4"],
     ["webm", "audio/webm"],
@@ -106,7 +151,7 @@ describe("audio", () => {
       const clip = await audioClip(123, container);
       const served = await ana.get((await uploadAs(ana, clip)).url);
       expect(served.headers["content-type"]).toBe(type);
-      expect(served.bytes.equals(clip)).toBe(true);
+      expect(await soundOf(served.bytes)).toEqual(await soundOf(clip));
 
       const refused = await ana.upload(
         "/media",
@@ -137,8 +182,8 @@ describe("audio", () => {
 
   test("Range is honoured", async () => {
     const { gym, ana } = await openCommunity();
-    const clip = await audioClip();
-    const { url } = await uploadAs(ana, clip);
+    const { url } = await uploadAs(ana, await audioClip());
+    const [{ bytes: clip }] = await storedMedia(gym);
     const ask = (range) =>
       gym.send("GET", url, { authorization: `Bearer ${ana.token}`, range });
 

@@ -49,11 +49,16 @@ const SILENCE = {
 };
 
 /** Silence of at most this length, in the container that a phone or a browser records. */
-export async function audioClip(seconds = 1, container = "m4a") {
+export async function audioClip(
+  seconds = 1,
+  container = "m4a",
+  { tags = {}, trackName, startSec = 0 } = {},
+) {
   const { format, codec, frame, frameSec, config } = SILENCE[container];
   const output = new Output({ format: format(), target: new BufferTarget() });
   const source = new EncodedAudioPacketSource(codec);
-  output.addAudioTrack(source);
+  output.addAudioTrack(source, { name: trackName });
+  output.setMetadataTags(tags);
   await output.start();
   const decoderConfig = { ...config, numberOfChannels: 1, sampleRate: 48_000 };
   for (let index = 0; index < Math.floor(seconds / frameSec); index++) {
@@ -61,7 +66,7 @@ export async function audioClip(seconds = 1, container = "m4a") {
       new EncodedPacket(
         new Uint8Array(frame),
         "key",
-        index * frameSec,
+        startSec + index * frameSec,
         frameSec,
       ),
       { decoderConfig },
