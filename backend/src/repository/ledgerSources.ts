@@ -42,6 +42,25 @@ export function findScoringWorkoutsOf(
     .execute();
 }
 
+export type PaidAttendance = Pick<
+  Tables["attendance"],
+  "accountId" | "eventId" | "at"
+> &
+  Pick<Tables["event"], "title" | "points">;
+
+export function findPaidAttendanceOf(
+  db: Queries,
+  accountIds: string[],
+): Promise<PaidAttendance[]> {
+  return db
+    .selectFrom("attendance")
+    .innerJoin("event", "event.id", "attendance.eventId")
+    .select(["accountId", "eventId", "attendance.at", "title", "points"])
+    .where("accountId", "in", accountIds)
+    .where("points", ">", 0)
+    .execute();
+}
+
 export async function findWorkoutsWithCheckIn(
   db: Queries,
   sessionIds: string[],

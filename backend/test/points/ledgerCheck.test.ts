@@ -101,6 +101,31 @@ describe("the ledger check", () => {
     expect(await view()).toEqual(before);
   });
 
+  it.for([
+    ["delete from point_entry where reason = 'event'", "is missing"],
+    [
+      "update point_entry set amount = 99 where reason = 'event'",
+      "pays 99 instead of 30",
+    ],
+    [copyOf("event", "'no such event', day, month"), "was not earned"],
+  ])("compares events with attendance: %s", async ([statement, finding]) => {
+    const { gym, ana, view, damage } = await gymWithHistory();
+    for (const points of [30, 0]) {
+      const { id } = await gym.admin.call("createEvent", {
+        body: { title: "Open day", at: "2027-04-02T11:00:00Z", points },
+      });
+      await ana.call("attendEvent", { params: { id }, body: {} });
+    }
+    expect(await checkLedger(gym.ctx)).toEqual([]);
+    const before = await view();
+    await damage(statement);
+    expect(await checkLedger(gym.ctx, { repair: true })).toContainEqual(
+      expect.stringContaining(`the event entry of 2027-04-02 ${finding}`),
+    );
+    expect(await checkLedger(gym.ctx)).toEqual([]);
+    expect(await view()).toEqual(before);
+  });
+
   it("accepts the entries that a deleted account leaves", async () => {
     const { gym, ana } = await gymWithHistory();
     await ana.call("deleteMe", { body: { confirmation: "DELETE" } });

@@ -6,13 +6,16 @@ import {
 } from "../../repository/challenges.ts";
 import type { CheckInRow } from "../../repository/checkIns.ts";
 import { findEntriesOf, type EntryRow } from "../../repository/entries.ts";
+import { readGym } from "../../repository/gym.ts";
 import {
   findLedgerOwners,
   type LedgerOwner,
 } from "../../repository/ledgerOwner.ts";
 import {
   findCheckInsOf,
+  findPaidAttendanceOf,
   findScoringWorkoutsOf,
+  type PaidAttendance,
   type WorkoutFacts,
 } from "../../repository/ledgerSources.ts";
 import {
@@ -27,9 +30,11 @@ export interface Books {
   entries: EntryRow[];
   checkIns: CheckInRow[];
   workouts: WorkoutFacts[];
+  attendance: PaidAttendance[];
   totals: MonthlyTotalRow[];
   challenges: ChallengeRow[];
   closedThrough: string;
+  timeZone: string;
 }
 
 export interface Difference {
@@ -51,6 +56,7 @@ export async function readBooks(
   accountIds: string[],
 ): Promise<Books[]> {
   const { closedThrough } = await readClosing(db);
+  const { timeZone } = await readGym(db);
   const challenges = await findChallengesDuring(db, {
     from: "",
     to: END_OF_TIME,
@@ -58,14 +64,17 @@ export async function readBooks(
   const entries = byAccount(await findEntriesOf(db, accountIds));
   const checkIns = byAccount(await findCheckInsOf(db, accountIds));
   const workouts = byAccount(await findScoringWorkoutsOf(db, accountIds));
+  const attendance = byAccount(await findPaidAttendanceOf(db, accountIds));
   const totals = byAccount(await findMonthlyTotalsOf(db, accountIds));
   return (await findLedgerOwners(db, accountIds)).map((owner) => ({
     owner,
     entries: entries(owner.id),
     checkIns: checkIns(owner.id),
     workouts: workouts(owner.id),
+    attendance: attendance(owner.id),
     totals: totals(owner.id),
     challenges,
     closedThrough,
+    timeZone,
   }));
 }

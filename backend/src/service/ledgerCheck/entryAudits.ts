@@ -2,6 +2,7 @@ import {
   baseAward,
   bonusesDue,
   challengeGoal,
+  dayAt,
   monthOf,
   stepsToward,
   weekGoal,
@@ -86,7 +87,16 @@ function compare(
   ];
 }
 
-/** Check-in and workout entries against the check-ins and sessions. */
+/** What pays only once: a day of each activity, and an event. */
+function occasion(line: Pick<Award, "reason" | "day" | "sourceId">): string {
+  return `${line.reason} ${line.reason === "event" ? line.sourceId : line.day}`;
+}
+
+function isBonus({ reason }: EntryRow): boolean {
+  return reason === "week" || reason === "challenge";
+}
+
+/** Check-in, workout and event entries against the check-ins, sessions and attendance. */
 export function auditActivities(books: Books): Difference[] {
   // A deletion erases the activity and keeps its entries.
   if (books.owner.status === "deleted") return [];
@@ -103,13 +113,23 @@ export function auditActivities(books: Books): Difference[] {
         atMs: finishedAt ?? startedAt,
       }),
     ),
+    ...books.attendance.map(({ eventId, at, title, points }) =>
+      baseAward({
+        reason: "event",
+        sourceId: eventId,
+        label: title,
+        amount: points,
+        day: dayAt(at, books.timeZone),
+        atMs: at,
+      }),
+    ),
   ];
-  const unmatched = new Map(earned.map((award) => [name(award), award]));
+  const unmatched = new Map(earned.map((award) => [occasion(award), award]));
   const wrong = books.entries
-    .filter(({ reason }) => reason === "checkin" || reason === "workout")
+    .filter((entry) => !isBonus(entry))
     .flatMap((entry) => {
-      const award = unmatched.get(name(entry));
-      unmatched.delete(name(entry));
+      const award = unmatched.get(occasion(entry));
+      unmatched.delete(occasion(entry));
       return compare(books, entry, award?.amount);
     });
   return [
@@ -132,7 +152,7 @@ export function auditBonuses(books: Books): Difference[] {
     ...books.challenges.map(challengeGoal),
   ].filter((goal) => stepsToward(goal, ledger).length >= goal.target);
   const wrong = books.entries
-    .filter(({ reason }) => reason === "week" || reason === "challenge")
+    .filter(isBonus)
     .flatMap((entry) =>
       compare(
         books,
