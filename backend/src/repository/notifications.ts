@@ -139,6 +139,25 @@ export async function deleteNotificationsAbout(
   await query.execute();
 }
 
+/** For those titled "<news>: <the subject's title>". They keep their place, and are not pushed again. */
+export async function renameInNotifications(
+  db: Queries,
+  subject: { id: string; title: string },
+  title: string,
+): Promise<void> {
+  await db
+    .updateTable("notification")
+    .set((eb) => ({
+      title: eb.fn<string>("replace", [
+        "title",
+        eb.val(`: ${subject.title}`),
+        eb.val(`: ${title}`),
+      ]),
+    }))
+    .where("subjectId", "=", subject.id)
+    .execute();
+}
+
 export async function deleteNotificationsBetween(
   db: Queries,
   oneId: string,

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import {
   bonusesDue,
+  challengeContent,
   challengeGoal,
   day,
   dayAt,
-  ENDS_BEFORE_START,
   id,
   MAX_OPEN_CHALLENGES,
   monthOf,
@@ -37,7 +37,10 @@ import {
   accountIdBatches,
   findLedgerOwners,
 } from "../repository/ledgerOwner.ts";
-import { deleteNotificationsAbout } from "../repository/notifications.ts";
+import {
+  deleteNotificationsAbout,
+  renameInNotifications,
+} from "../repository/notifications.ts";
 import { recordAwards } from "./awards.ts";
 import type { Context } from "./context.ts";
 import { notify } from "./notify.ts";
@@ -163,6 +166,22 @@ function describeTerms({ metric, target, bonus }: ChallengeContent): string {
   return `${activity} ${days}${bonus > 0 ? ` for ${bonus} points` : ""}.`;
 }
 
+// Replaces the earlier notification, whose terms would now mislead.
+async function announce(
+  tx: Transaction,
+  challenge: ChallengeRow,
+  news: string,
+): Promise<void> {
+  await deleteNotificationsAbout(tx, challenge.id);
+  await notify(tx, {
+    to: "members",
+    category: "challenges",
+    title: `${news}: ${challenge.title}`,
+    body: describeTerms(challenge),
+    subject: { type: "challenge", id: challenge.id },
+  });
+}
+
 export function createChallenge(
   ctx: Context,
   content: ChallengeContent,
@@ -170,13 +189,7 @@ export function createChallenge(
   return ctx.db.write(async (tx) => {
     const challenge = { ...content, id: randomUUID(), cancelledAt: null };
     await setTerms(tx, challenge, await gymToday(tx));
-    await notify(tx, {
-      to: "members",
-      category: "challenges",
-      title: `New challenge: ${challenge.title}`,
-      body: describeTerms(challenge),
-      subject: { type: "challenge", id: challenge.id },
-    });
+    await announce(tx, challenge, "New challenge");
     return forStaff(tx, challenge);
   });
 }
@@ -208,6 +221,7 @@ export function updateChallenge(
     if (TERMS.every((term) => after[term] === before[term])) {
       await saveChallenge(tx, after);
       await relabelChallengeBonuses(tx, challengeId, after.title);
+      await renameInNotifications(tx, before, after.title);
       return forStaff(tx, after);
     }
 
@@ -220,9 +234,11 @@ export function updateChallenge(
         "This challenge has started, so only its title can change",
       );
     }
-    if (after.endsAt < after.startsAt)
-      throw new Refusal(400, "invalid_request", ENDS_BEFORE_START);
+    const [issue] =
+      challengeContent.loose().safeParse(after).error?.issues ?? [];
+    if (issue) throw new Refusal(400, "invalid_request", issue.message);
     await setTerms(tx, after, await gymToday(tx));
+    await announce(tx, after, "Challenge changed");
     return forStaff(tx, after);
   });
 }

@@ -9,7 +9,10 @@ import {
 import type { Transaction } from "../db/database.ts";
 import { deleteEvent, saveEvent, type EventRow } from "../repository/events.ts";
 import { readGym } from "../repository/gym.ts";
-import { deleteNotificationsAbout } from "../repository/notifications.ts";
+import {
+  deleteNotificationsAbout,
+  renameInNotifications,
+} from "../repository/notifications.ts";
 import type { Context } from "./context.ts";
 import { requireEvent, toEvent } from "./events.ts";
 import { notify } from "./notify.ts";
@@ -102,6 +105,7 @@ export function changeEvent(
     };
     await saveEvent(tx, event);
     if (moved) await announce(tx, event, "New time");
+    else await renameInNotifications(tx, before, title);
     return toEvent(event);
   });
 }

@@ -92,6 +92,10 @@ describe("challenges", () => {
     [{ startsAt: "2027-04-01" }, "The last day cannot be before the first"],
     [{ endsAt: "2027-04-31" }, "Use a date such as 2027-03-12"],
     [{ bonus: 1001 }, "Bonus is a whole number from 0 to 1000"],
+    [
+      { target: 32 },
+      "Only one counts each day, so these dates allow at most 31",
+    ],
     [{ target: 0 }, "Target is a whole number from 1 to 1000"],
   ])("refuse %j", async ([terms, message]) => {
     const { gym } = await gymWithAna();
@@ -145,6 +149,59 @@ describe("challenges", () => {
       label: "Come in",
       amount: 100,
     });
+  });
+
+  it("cannot be edited out of reach, though one stored so is still listed, renamed and cancelled", async () => {
+    const { gym, edit, cancel } = await gymWithAna();
+    const challenge = await gym.openChallenge({
+      ...MARCH,
+      startsAt: "2027-03-30",
+    });
+    for (const change of [{ target: 3 }, { endsAt: "2027-03-30" }])
+      expect((await edit(challenge, change)).body.message).toMatch(
+        /allow at most/,
+      );
+
+    await gym.ctx.db.write((tx) =>
+      tx.updateTable("challenge").set({ target: 40 }).execute(),
+    );
+    expect(
+      (await gym.admin.call("listStaffChallenges")).challenges,
+    ).toMatchObject([{ target: 40 }]);
+    expect((await edit(challenge, { title: "Too far" })).status).toBe(200);
+    expect((await cancel(challenge)).status).toBe(200);
+  });
+
+  it("and events keep their one notification true when edited, and only new terms are news", async () => {
+    const { gym, ana, edit } = await gymWithAna();
+    const challenge = await gym.openChallenge({
+      ...MARCH,
+      startsAt: "2027-03-20",
+    });
+    const event = await gym.admin.call("createEvent", {
+      body: { title: "event", at: "2027-03-20T12:00:00Z" },
+    });
+    const inbox = async () =>
+      (await ana.call("listNotifications")).notifications.filter(
+        ({ category }) => category !== "workout",
+      );
+    const [ofEvent, ofChallenge] = await inbox();
+
+    await edit(challenge, { title: "Come in" });
+    await gym.admin.patch(`/staff/events/${event.id}`, { title: "Open day" });
+    expect(await inbox()).toEqual([
+      { ...ofEvent, title: "New event: Open day" },
+      { ...ofChallenge, title: "New challenge: Come in" },
+    ]);
+
+    await edit(challenge, { target: 5, bonus: 30 });
+    expect(await inbox()).toMatchObject([
+      {
+        title: "Challenge changed: Come in",
+        body: "Check in on 5 days for 30 points.",
+      },
+      { id: ofEvent.id },
+    ]);
   });
 
   it("void their bonuses when cancelled, and pay no more", async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { daysBetween } from "@gym-check/common";
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { checkLedger } from "../../src/service/ledgerCheck/index.ts";
@@ -71,12 +72,13 @@ function actionsIn(gym, timeZone) {
     },
     async challenge(_member, { metric, target, days }) {
       const startsAt = `${dayAt(Date.now()).slice(0, 7)}-01`;
+      const endsAt = dayAt(Date.now() + days * 24 * HOUR_MS);
       challenges.push(
         await gym.openChallenge({
           metric,
-          target,
+          target: Math.min(target, daysBetween(startsAt, endsAt) + 1),
           startsAt,
-          endsAt: dayAt(Date.now() + days * 24 * HOUR_MS),
+          endsAt,
           bonus: 30,
         }),
       );

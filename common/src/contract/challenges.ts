@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { daysBetween } from "../rules/calendar.ts";
 import { MAX_CHALLENGE_BONUS } from "../rules/points.ts";
 import {
   day,
@@ -15,8 +16,6 @@ export const MAX_CHALLENGE_TARGET = 1000;
 /** Running and upcoming together. Each one is weighed at every check-in or finish. */
 export const MAX_OPEN_CHALLENGES = 50;
 
-export const ENDS_BEFORE_START = "The last day cannot be before the first";
-
 export const challengeMetric = z.enum(["checkins", "workouts"]);
 export type ChallengeMetric = z.infer<typeof challengeMetric>;
 
@@ -30,15 +29,25 @@ const challengeFields = {
   bonus: wholeNumber("Bonus", 0, MAX_CHALLENGE_BONUS),
 };
 
-export const challengeContent = z
-  .strictObject(challengeFields)
-  .refine((content) => content.startsAt <= content.endsAt, {
-    path: ["endsAt"],
-    error: ENDS_BEFORE_START,
-  });
+/** Without the rules between fields, which a stored challenge may be older than. */
+export const uncheckedChallenge = z.strictObject(challengeFields);
+
+export const challengeContent = uncheckedChallenge.superRefine(
+  ({ target, startsAt, endsAt }, context) => {
+    const days = daysBetween(startsAt, endsAt) + 1;
+    const refuse = (field: string, message: string): void =>
+      context.addIssue({ code: "custom", path: [field], message });
+    if (days < 1) refuse("endsAt", "The last day cannot be before the first");
+    else if (target > days)
+      refuse(
+        "target",
+        `Only one counts each day, so these dates allow at most ${days}`,
+      );
+  },
+);
 export type ChallengeContent = z.infer<typeof challengeContent>;
 
-export const challengeChanges = z.strictObject(challengeFields).partial();
+export const challengeChanges = uncheckedChallenge.partial();
 export type ChallengeChanges = z.infer<typeof challengeChanges>;
 
 const challengeTerms = z.object({ id, ...challengeFields });

@@ -47,6 +47,10 @@ test("each mistake is named beside its field, and leaving asks first", async () 
   await tap("Back");
   await tap("Keep editing");
   expect(screen.getByLabelText("Target")).toHaveDisplayValue("2,5");
+
+  await fill("Bonus points", "100");
+  await fill("Target", "40");
+  await sees(/^Only one counts each day, so these dates allow at most \d+$/);
 });
 
 test("once a challenge has started, an instructor changes only its title", async () => {

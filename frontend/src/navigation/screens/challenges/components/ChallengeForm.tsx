@@ -4,6 +4,7 @@ import {
   challengeContent,
   daysLeftInMonth,
   type StaffChallenge,
+  uncheckedChallenge,
 } from "@gym-check/common";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
@@ -51,11 +52,11 @@ export function ChallengeForm({ challenge, onDone }: Props): ReactNode {
   const isAdmin = useUser().role === "admin";
   const [create, creation] = useCreateChallengeMutation();
   const [update, change] = useUpdateChallengeMutation();
+  const hasStarted = challenge !== undefined && challenge.state !== "upcoming";
   const { control, handleSubmit, formState } = useForm<ChallengeContent>({
-    resolver: zodResolver(challengeContent),
+    resolver: zodResolver(hasStarted ? uncheckedChallenge : challengeContent),
     defaultValues: startingValues(challenge, today),
   });
-  const hasStarted = challenge !== undefined && challenge.state !== "upcoming";
   const isCancelled = challenge?.state === "cancelled";
 
   // Leaving waits a render, so that the guard is already off.
