@@ -1,25 +1,18 @@
-import { createHash } from "node:crypto";
-import {
-  existsSync,
-  globSync,
-  readFileSync,
-  statSync,
-  writeFileSync,
-} from "node:fs";
+import { globSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { ROOT, run } from "./shell.js";
+import { buildIfChanged } from "./stamp.js";
 
 const DIST = join(ROOT, "frontend/dist");
-const STAMP = join(DIST, ".built-from");
 const SOURCES = [
   "package-lock.json",
   "scripts/buildWeb.js",
-  "common/src/**",
+  "common/src",
   "frontend/*.{js,ts,tsx}",
-  "frontend/{assets,public,src}/**",
+  "frontend/{assets,public,src}",
 ];
 
 export function expo(args, env) {
@@ -27,15 +20,6 @@ export function expo(args, env) {
     cwd: join(ROOT, "frontend"),
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
   });
-}
-
-function fingerprintSources() {
-  const hash = createHash("sha256");
-  for (const name of globSync(SOURCES, { cwd: ROOT }).sort()) {
-    const path = join(ROOT, name);
-    if (statSync(path).isFile()) hash.update(name).update(readFileSync(path));
-  }
-  return hash.digest("hex");
 }
 
 /** The server sends these copies as they are, and so never compresses while members wait. */
@@ -50,10 +34,7 @@ async function precompress(name) {
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-/** Exports the web app, unless the last export was of the same sources. */
-export async function buildWeb() {
-  const fingerprint = fingerprintSources();
-  if (existsSync(STAMP) && readFileSync(STAMP, "utf8") === fingerprint) return;
+async function exportWeb() {
   console.log("Building the web app");
   // The web app always calls the origin that serves it.
   await expo(["export", "--platform", "web"], {
@@ -63,5 +44,6 @@ export async function buildWeb() {
   await Promise.all(
     globSync("**/*.{js,css,ttf,wasm}", { cwd: DIST }).map(precompress),
   );
-  writeFileSync(STAMP, fingerprint);
 }
+
+export const buildWeb = () => buildIfChanged(DIST, SOURCES, exportWeb);

@@ -1,5 +1,5 @@
-import { enableCompileCache } from "node:module";
 import { join } from "node:path";
+import { buildServer } from "./buildServer.js";
 import { buildWeb, expo } from "./buildWeb.js";
 import { ROOT, run } from "./shell.js";
 
@@ -7,9 +7,9 @@ const node = (...args) => run(process.execPath, args);
 
 /** In this process, so that a signal to it reaches the server. */
 async function gymCheck(args) {
-  enableCompileCache();
+  await buildServer();
   process.argv.splice(2, Infinity, ...args);
-  await import("../backend/src/cli/main.ts");
+  await import("../bin/gym-check.js");
 }
 
 function afterBuildingWeb(task) {
@@ -80,7 +80,5 @@ export const tasks = {
         ? ["--no-bytecode"]
         : []),
     ]),
-  package: afterBuildingWeb(async () =>
-    (await import("./buildServer.js")).buildServer(),
-  ),
+  package: afterBuildingWeb(buildServer),
 };

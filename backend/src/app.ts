@@ -1,13 +1,12 @@
 import multipart from "@fastify/multipart";
 import { SERVER_TIME_HEADER } from "@gym-check/common";
 import Fastify, { type FastifyInstance } from "fastify";
-import type { z } from "zod";
 import { createApi } from "./controller/api.ts";
-import { replyWithError, validateWithContract } from "./controller/errors.ts";
+import { replyWithError } from "./controller/errors.ts";
 import { controllers } from "./controller/index.ts";
 import { serveOpenApi } from "./controller/openApi.ts";
 import { servePages } from "./controller/pages.ts";
-import { serializerFor } from "./controller/serializer.ts";
+import { CONTRACT_SCHEMAS } from "./controller/schemaController.ts";
 import { serveSetup } from "./controller/setupRoutes.ts";
 import type { Context } from "./service/context.ts";
 import { notFound } from "./service/refusal.ts";
@@ -42,6 +41,7 @@ export async function buildApp(
     childLoggerFactory: (logger) => logger,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: replyWithError,
+    schemaController: CONTRACT_SCHEMAS,
     routerOptions: { maxParamLength: 600 },
     logger: {
       // Request lines are logged at "info", and their URLs and addresses are personal data.
@@ -59,8 +59,6 @@ export async function buildApp(
       },
     },
   });
-  app.setValidatorCompiler(validateWithContract);
-  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((_request, reply) => {
     // The app takes a reply without this header for a Wi-Fi sign-in page.
@@ -78,7 +76,7 @@ export async function buildApp(
   );
 
   await app.register(multipart);
-  await serveOpenApi(app);
+  serveOpenApi(app);
   await app.register(servePages, { webDir: options.webDir });
   await app.register(async (scope) => {
     scope.addHook("onRequest", (_request, reply, done) => {

@@ -1,18 +1,12 @@
-import swagger from "@fastify/swagger";
-import type { FastifyInstance } from "fastify";
-import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import manifest from "../../package.json" with { type: "json" };
+import type { FastifyInstance, RouteOptions } from "fastify";
 
-export async function serveOpenApi(app: FastifyInstance): Promise<void> {
-  await app.register(swagger, {
-    openapi: {
-      openapi: "3.1.0",
-      info: { title: "Gym Check Workout", version: manifest.version },
-      components: {
-        securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
-      },
-    },
-    transform: jsonSchemaTransform,
+/** Call before any route is added. The document and its libraries load when it is first asked for. */
+export function serveOpenApi(app: FastifyInstance): void {
+  const routes: RouteOptions[] = [];
+  app.addHook("onRoute", (route) => void routes.push(route));
+  let document: Promise<object> | undefined;
+  app.get("/openapi.json", { schema: { hide: true } }, async () => {
+    const { describeRoutes } = await import("./openApiDocument.ts");
+    return (document ??= describeRoutes(routes));
   });
-  app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
 }
