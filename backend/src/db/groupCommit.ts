@@ -4,17 +4,28 @@ import type { DatabaseEvent } from "./events.ts";
 const MAX_WRITES_PER_COMMIT = 256;
 const MAX_GATHER_TURNS = 4;
 
-export type Write = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
+interface WriteOptions {
+  /**
+   * For a write that may change a row of every member. Sharing a commit takes a savepoint, and
+   * within one each SQLite statement is slower the more pages have changed before it.
+   */
+  alone?: boolean;
+}
 
-interface Job {
+export type Write = <T>(
+  work: (tx: Transaction) => Promise<T>,
+  options?: WriteOptions,
+) => Promise<T>;
+
+interface Job extends WriteOptions {
   work(tx: Transaction): Promise<unknown>;
   resolve(value: unknown): void;
   reject(error: unknown): void;
 }
 
 /**
- * Runs writes one after another, each in a savepoint of its own. Those that arrive
- * together share one commit, and so one flush to disk; none is answered before it.
+ * Runs writes one after another. Those that arrive together share one commit, and so one
+ * flush to disk, each in a savepoint of its own; none is answered before the commit.
  */
 export function groupCommits(
   engine: Engine,
@@ -32,12 +43,15 @@ export function groupCommits(
     const tx = Object.assign(writer.queries, {
       publish: (event: DatabaseEvent) => void events.push(event),
     });
-    for (const job of jobs) {
+    async function run(job: Job): Promise<void> {
+      const value = await job.work(tx);
+      answers.push(() => job.resolve(value));
+    }
+    async function runInSavepoint(job: Job): Promise<void> {
       const eventsBefore = events.length;
       await writer.run("savepoint job");
       try {
-        const value = await job.work(tx);
-        answers.push(() => job.resolve(value));
+        await run(job);
       } catch (error) {
         events.length = eventsBefore;
         answers.push(() => job.reject(error));
@@ -50,6 +64,7 @@ export function groupCommits(
       }
       await writer.run("release savepoint job");
     }
+    for (const job of jobs) await (jobs.length > 1 ? runInSavepoint : run)(job);
     if (events.length > 0) await writer.announce(events);
   }
 
@@ -83,18 +98,24 @@ export function groupCommits(
     }
   }
 
+  function takeNextGroup(): Job[] {
+    const lone = waiting.findIndex((job) => job.alone);
+    const count = lone === -1 ? waiting.length : Math.max(lone, 1);
+    return waiting.splice(0, Math.min(count, MAX_WRITES_PER_COMMIT));
+  }
+
   async function drain(): Promise<void> {
     do {
       await gather();
-      await commit(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+      await commit(takeNextGroup());
     } while (waiting.length > 0);
     draining = undefined;
   }
 
   return {
-    write: <T>(work: (tx: Transaction) => Promise<T>) =>
+    write: <T>(work: (tx: Transaction) => Promise<T>, options?: WriteOptions) =>
       new Promise<T>((resolve, reject) => {
-        waiting.push({ work, resolve, reject });
+        waiting.push({ work, resolve, reject, ...options });
         draining ??= drain();
       }),
     idle: async () => draining,

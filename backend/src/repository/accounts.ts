@@ -1,5 +1,6 @@
 import type { Insertable, Selectable, Updateable } from "kysely";
 import type { Queries } from "../db/database.ts";
+import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
 import { bumpRevision, STANDINGS_REVISION } from "./revisions.ts";
 import { NAME_COLUMNS } from "./totals.ts";
@@ -51,6 +52,21 @@ export async function updateAccount(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+export const saveInviteCode = precompiled(
+  (
+    db,
+    {
+      id,
+      inviteCodeHash,
+      inviteExpiresAt,
+    }: Pick<AccountRow, "id" | "inviteCodeHash" | "inviteExpiresAt">,
+  ) =>
+    db
+      .updateTable("account")
+      .set({ inviteCodeHash, inviteExpiresAt })
+      .where("id", "=", id),
+);
 
 export async function deleteAccountRow(db: Queries, id: string): Promise<void> {
   await db.deleteFrom("account").where("id", "=", id).execute();

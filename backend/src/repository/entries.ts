@@ -112,17 +112,30 @@ export function findEntriesOf(
   return query.orderBy("id").execute();
 }
 
+const selectRanked = precompiled((db, args: DayRange & { accountId: string }) =>
+  db
+    .selectFrom("pointEntry")
+    .select(["id", "amount", "at"])
+    .where("accountId", "=", args.accountId)
+    .where("day", ">=", args.from)
+    .where("day", "<=", args.to)
+    .where("ranked", "=", 1)
+    .orderBy("id"),
+);
+
 /** A member's score in a month, worked out from the ledger. */
 export async function sumRankedEntries(
   db: Queries,
   accountId: string,
   month: string,
 ): Promise<Score> {
-  const entries = await findEntriesOf(db, [accountId], {
-    from: `${month}-01`,
-    to: `${month}-31`,
-  });
-  return scoreOf(entries.filter((entry) => entry.ranked === 1));
+  return scoreOf(
+    await selectRanked(db, {
+      accountId,
+      from: `${month}-01`,
+      to: `${month}-31`,
+    }),
+  );
 }
 
 export function findEntry(
@@ -219,6 +232,22 @@ export async function relabelChallengeBonuses(
     .where(isBonusOf([challengeId]))
     .execute();
 }
+
+export const markVoided = precompiled(
+  (
+    db,
+    {
+      id,
+      voidedAt,
+      voidReason,
+      ranked,
+    }: Pick<EntryRow, "id" | "voidedAt" | "voidReason" | "ranked">,
+  ) =>
+    db
+      .updateTable("pointEntry")
+      .set({ voidedAt, voidReason, ranked })
+      .where("id", "=", id),
+);
 
 export function updateEntry(
   db: Queries,

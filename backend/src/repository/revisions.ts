@@ -12,16 +12,19 @@ export async function readRevision(db: Queries, name: string): Promise<number> {
   return (await selectRevision(db, { name }))[0]?.value ?? 0;
 }
 
-export async function bumpRevision(db: Queries, name: string): Promise<void> {
-  await db
+const incrementRevision = precompiled((db, { name }: { name: string }) =>
+  db
     .insertInto("revision")
     .values({ name, value: 1 })
     .onConflict((conflict) =>
       conflict
         .column("name")
         .doUpdateSet((eb) => ({ value: eb("revision.value", "+", 1) })),
-    )
-    .execute();
+    ),
+);
+
+export async function bumpRevision(db: Queries, name: string): Promise<void> {
+  await incrementRevision(db, { name });
 }
 
 export function listRevisions(

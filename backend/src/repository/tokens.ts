@@ -1,4 +1,5 @@
 import type { Role } from "@gym-check/common";
+import type { Flag } from "../db/columns.ts";
 import type { Queries } from "../db/database.ts";
 import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
@@ -47,17 +48,42 @@ export interface TokenFilter {
   invitedOnly?: true;
 }
 
+const deleteMatching = precompiled(
+  (
+    db,
+    args: {
+      accountId: string;
+      only: string | null;
+      except: string;
+      leastInvited: Flag;
+    },
+  ) =>
+    db
+      .deleteFrom("token")
+      .where("accountId", "=", args.accountId)
+      .where((eb) =>
+        eb("hash", "=", eb.fn<string>("coalesce", [eb.val(args.only), "hash"])),
+      )
+      .where("hash", "!=", args.except)
+      .where("invited", ">=", args.leastInvited)
+      .returning("hash"),
+);
+
 /** Returns how many there were. */
 export async function deleteTokens(
   db: Queries,
   accountId: string,
-  { only, except, invitedOnly }: TokenFilter,
+  { only, except = "", invitedOnly }: TokenFilter,
 ): Promise<number> {
-  let query = db.deleteFrom("token").where("accountId", "=", accountId);
-  if (only) query = query.where("hash", "=", only);
-  if (except) query = query.where("hash", "!=", except);
-  if (invitedOnly) query = query.where("invited", "=", 1);
-  return Number((await query.executeTakeFirst()).numDeletedRows);
+  const leastInvited = invitedOnly ? 1 : 0;
+  return (
+    await deleteMatching(db, {
+      accountId,
+      only: only ?? null,
+      except,
+      leastInvited,
+    })
+  ).length;
 }
 
 export async function deleteTokensUnusedSince(

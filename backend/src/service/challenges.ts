@@ -49,6 +49,7 @@ import { notFound, Refusal } from "./refusal.ts";
 import { takeBack } from "./voiding.ts";
 
 const ACCOUNTS_PER_BATCH = 200;
+const PAYS_MANY = { alone: true };
 const TERMS = ["metric", "target", "startsAt", "endsAt", "bonus"] as const;
 const startAndId = z.tuple([day, id]);
 
@@ -191,7 +192,7 @@ export function createChallenge(
     await setTerms(tx, challenge, await gymToday(tx));
     await announce(tx, challenge, "New challenge");
     return forStaff(tx, challenge);
-  });
+  }, PAYS_MANY);
 }
 
 async function requireUncancelled(
@@ -240,7 +241,7 @@ export function updateChallenge(
     await setTerms(tx, after, await gymToday(tx));
     await announce(tx, after, "Challenge changed");
     return forStaff(tx, after);
-  });
+  }, PAYS_MANY);
 }
 
 export function cancelChallenge(
@@ -254,9 +255,9 @@ export function cancelChallenge(
     };
     await saveChallenge(tx, cancelled);
     for (const bonus of await findChallengeBonuses(tx, challengeId)) {
-      await takeBack(tx, bonus.id, "The gym cancelled this challenge");
+      await takeBack(tx, bonus, "The gym cancelled this challenge");
     }
     await deleteNotificationsAbout(tx, challengeId);
     return forStaff(tx, cancelled);
-  });
+  }, PAYS_MANY);
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, normalizeCode } from "@gym-check/common";
 import type { Transaction } from "../db/database.ts";
-import { updateAccount, type AccountRow } from "../repository/accounts.ts";
+import { saveInviteCode, type AccountRow } from "../repository/accounts.ts";
 import { hashSecret, newCode } from "../security/secrets.ts";
 import { revokeTokens } from "../security/tokens.ts";
 
@@ -12,7 +12,8 @@ export async function issueInviteCode(
   accountId: string,
 ): Promise<string> {
   const code = `${newCode(5)}-${newCode(5)}`;
-  await updateAccount(tx, accountId, {
+  await saveInviteCode(tx, {
+    id: accountId,
     inviteCodeHash: hashSecret(normalizeCode(code)),
     inviteExpiresAt: Date.now() + INVITE_LIFE_MS,
   });

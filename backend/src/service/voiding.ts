@@ -10,7 +10,7 @@ import {
   findEntry,
   findLines,
   sumRankedEntries,
-  updateEntry,
+  markVoided,
   type EntryRow,
 } from "../repository/entries.ts";
 import { bumpRevision, STANDINGS_REVISION } from "../repository/revisions.ts";
@@ -25,17 +25,19 @@ const BONUS_LOST = "No longer met after a correction";
 /** Takes an entry out of its owner's total, and out of its month unless that has closed. */
 export async function takeBack(
   tx: Transaction,
-  entryId: number,
+  entry: EntryRow,
   voidReason: string,
 ): Promise<EntryRow> {
-  const closedThrough = await closeDueMonths(tx);
-  const row = await updateEntry(tx, entryId, {
+  const isOpen = entry.month > (await closeDueMonths(tx));
+  const row: EntryRow = {
+    ...entry,
     voidedAt: Date.now(),
     voidReason,
-  });
+    ranked: isOpen ? 0 : entry.ranked,
+  };
+  await markVoided(tx, row);
   await addToTotal(tx, { accountId: row.accountId, amount: -row.amount });
-  if (row.month > closedThrough) {
-    await updateEntry(tx, entryId, { ranked: 0 });
+  if (isOpen) {
     await saveScore(
       tx,
       row,
@@ -75,7 +77,7 @@ export function voidEntry(
 ): Promise<Entry[]> {
   return ctx.db.write(async (tx) => {
     const entry = await requireVoidable(tx, entryId);
-    const voided = [await takeBack(tx, entry.id, reason)];
+    const voided = [await takeBack(tx, entry, reason)];
 
     const goals = goalsOf(
       entry,
@@ -87,7 +89,8 @@ export function voidEntry(
       rangeCovering(entry.day, goals),
     );
     for (const bonus of bonusesLost(goals, ledger)) {
-      voided.push(await takeBack(tx, bonus.id, BONUS_LOST));
+      const row = await findEntry(tx, bonus.id);
+      if (row) voided.push(await takeBack(tx, row, BONUS_LOST));
     }
     return voided.map(toEntry);
   });

@@ -44,3 +44,34 @@ test("a read never sees a write that is then undone", async () => {
   await expect(write).rejects.toThrow("Changed its mind");
   expect(await read).toBe(0);
 });
+
+test.each([true, false])(
+  "a write that asks to be alone keeps its turn (failing: %s)",
+  async (fails) => {
+    const { db } = (await openGym()).ctx;
+    const log = [];
+    db.subscribe((event) => log.push(`committed ${event.accountId}`));
+    const write = (name, options?) =>
+      db.write(async (tx) => {
+        log.push(`ran ${name}`);
+        await bumpRevision(tx, name);
+        tx.publish({ type: "profileChanged", accountId: name });
+        if (options && fails) throw new Error("Refused");
+      }, options);
+
+    await Promise.allSettled([
+      write("a"),
+      write("big", { alone: true }),
+      write("c"),
+    ]);
+    expect(log).toEqual([
+      "ran a",
+      "committed a",
+      "ran big",
+      ...(fails ? [] : ["committed big"]),
+      "ran c",
+      "committed c",
+    ]);
+    expect(await readRevision(db.read, "big")).toBe(fails ? 0 : 1);
+  },
+);
