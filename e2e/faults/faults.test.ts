@@ -1,8 +1,9 @@
 import { execFileSync } from "node:child_process";
-import { statSync } from "node:fs";
+import { readdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, test, vi } from "vitest";
+import { gymCheck, settingsFor } from "../../backend/test/support/command.ts";
 import {
   onPostgres,
   postgresUrl,
@@ -61,6 +62,24 @@ test.runIf(process.platform === "linux")(
     ).toEqual([]);
     for (const path of ["/points", "/ranking", "/sheets/active"])
       expect((await gym.anyMember.get(path)).status).toBe(200);
+
+    const backupDir = scratchDir();
+    for (const command of [
+      ["backup", join(backupDir, "gym.backup")],
+      ["recover-admin", "owner@example.com"],
+    ]) {
+      expect(
+        await gymCheck(command, settingsFor(location), [
+          "prlimit",
+          "--fsize=100000",
+        ]),
+      ).toEqual({
+        code: 1,
+        stdout: "",
+        stderr: expect.stringMatching(/^gym-check: .*disk.*\n$/),
+      });
+    }
+    expect(readdirSync(backupDir)).toEqual([]);
 
     limitFiles("unlimited");
     await gym.nextDay();

@@ -1,6 +1,7 @@
 import { OperatorError } from "../config/operatorError.ts";
 import { databaseLocation, readSettings } from "../config/settings.ts";
 import { openDatabase, type DatabaseLocation } from "../db/database.ts";
+import { databaseFault } from "../db/errors.ts";
 import { findGym } from "../repository/gym.ts";
 import type { Context } from "../service/context.ts";
 
@@ -26,6 +27,10 @@ export async function withGym(
         "This database has no gym yet. Start the server and set one up.",
       );
     await work(ctx);
+  } catch (cause) {
+    throw databaseFault(cause)
+      ? OperatorError.because("The database stopped this command", cause)
+      : cause;
   } finally {
     await ctx.db.close();
   }

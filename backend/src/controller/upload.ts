@@ -1,3 +1,4 @@
+import type { MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { Refusal } from "../service/refusal.ts";
 
@@ -7,20 +8,19 @@ export async function readUpload(
   maxBytes: number,
   tooLarge: string,
 ): Promise<Buffer> {
+  let part: MultipartFile | undefined;
   let bytes: Buffer | undefined;
   try {
-    const part = await request.file({
+    part = await request.file({
       limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
+      // The plugin misses an excess that starts a new packet, and returns the file cut short.
+      throwFileSizeLimit: false,
     });
     if (part?.fieldname === "file") bytes = await part.toBuffer();
-  } catch (error) {
-    if (
-      error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    ) {
-      throw new Refusal(413, "too_large", tooLarge);
-    }
-    // Anything else is a body that is not whole multipart, which the refusal below names.
+  } catch {
+    // The body is not whole multipart, which a refusal below names.
   }
+  if (part?.file.truncated) throw new Refusal(413, "too_large", tooLarge);
   if (!bytes) {
     throw new Refusal(
       400,

@@ -6,9 +6,10 @@ import { openSqlite } from "./sqlite.ts";
 
 export type { Queries, Transaction } from "./engine.ts";
 
-/** `path` may be `:memory:`. */
+/** `path` may be `:memory:`. With that `journal`, a commit is in the file itself and not in a log beside it. */
 export type DatabaseLocation =
-  { engine: "sqlite"; path: string } | { engine: "postgres"; url: string };
+  | { engine: "sqlite"; path: string; journal?: "DELETE" }
+  | { engine: "postgres"; url: string };
 
 type Listener = (event: DatabaseEvent) => void;
 
@@ -27,7 +28,8 @@ export interface Database extends Pick<
 }
 
 async function openEngine(location: DatabaseLocation): Promise<Engine> {
-  if (location.engine === "sqlite") return openSqlite(location.path);
+  if (location.engine === "sqlite")
+    return openSqlite(location.path, location.journal);
   const { openPostgres } = await import("./postgres.ts");
   return openPostgres(location.url);
 }

@@ -7,7 +7,7 @@ import { cacheStatements, sqliteQueries } from "./sqliteDialect.ts";
 const REBUILD_AT_ONCE_BYTES = 32 * 1024 * 1024;
 const CHECKPOINT_TRIES = 5;
 
-export function openSqlite(path: string): Engine {
+export function openSqlite(path: string, journal = "WAL"): Engine {
   const file = new Sqlite(path);
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
@@ -77,7 +77,7 @@ export function openSqlite(path: string): Engine {
     read: sqliteQueries(file, prepare, () => held),
     exclusively: (work) => transact("begin immediate", () => work(writer)),
     snapshot: (work) => transact("begin", () => work(writer.queries)),
-    start: () => hold(() => void file.pragma("journal_mode = WAL")),
+    start: () => hold(() => void file.pragma(`journal_mode = ${journal}`)),
     async scrub() {
       const sizeBytes = await hold(() => {
         file.pragma("user_version = 1");

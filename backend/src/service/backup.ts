@@ -14,7 +14,12 @@ async function withFile<T>(
   path: string,
   work: (file: Database) => Promise<T>,
 ): Promise<T> {
-  const file = await openDatabase({ engine: "sqlite", path });
+  // A log is moved into the file on closing, and SQLite does not report it if the disk fills then.
+  const file = await openDatabase({
+    engine: "sqlite",
+    path,
+    journal: "DELETE",
+  });
   try {
     return await work(file);
   } finally {

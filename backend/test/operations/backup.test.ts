@@ -41,6 +41,8 @@ test("a SQLite gym restored on the engine under test has every row, comes back t
 
   const file = await backUp(source.location);
   expect(statSync(file).mode & 0o077).toBe(0);
+  // This byte is 2 in a file written through a log, which a full disk leaves cut short with no error.
+  expect(readFileSync(file)[18]).toBe(1);
   const location = await scratchDatabase({ onDisk: true });
   expect(
     (await gymCheck(["restore", file], settingsFor(location))).stdout,

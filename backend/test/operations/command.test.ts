@@ -1,4 +1,4 @@
-import { writeFileSync } from "node:fs";
+import { readdirSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { setUpTestGym } from "../support/client.ts";
@@ -67,6 +67,16 @@ test("the set-up link is printed until the gym exists, data outlives a kill, and
   expect(await server.kill("SIGTERM")).toBe(0);
   for (const secret of [ana.token, ana.email, ana.password])
     expect(server.output()).not.toContain(secret);
+});
+
+test("no other user can read the database, even in a folder that they can open", async () => {
+  const { dataDir, stop } = await startServerProcess();
+  onTestFinished(stop);
+  expect(
+    readdirSync(dataDir).map(
+      (name) => statSync(join(dataDir, name)).mode & 0o777,
+    ),
+  ).toEqual([0o600, 0o600, 0o600]);
 });
 
 test("recover-admin gives a throttled admin a way back in, and nobody else", async () => {

@@ -9,12 +9,13 @@ export function settingsFor(location) {
     : { DATABASE_URL: "", DATA_DIR: dirname(location.path) };
 }
 
-/** Runs the `gym-check` command to its end. */
-export function gymCheck(args, env = {}) {
+/** Runs the `gym-check` command to its end, through the `launcher` command if one is given. */
+export function gymCheck(args, env = {}, launcher = []) {
+  const [program, ...words] = [...launcher, process.execPath, CLI, ...args];
   return new Promise((resolve) => {
     execFile(
-      process.execPath,
-      [CLI, ...args],
+      program,
+      words,
       { env: { ...process.env, ...env } },
       (error, stdout, stderr) =>
         resolve({ code: error?.code ?? 0, stdout, stderr }),
