@@ -1,10 +1,10 @@
 import { routes } from "@gym-check/common";
 import { findTrainedDays } from "../repository/sessions.ts";
-import {
-  findBestWeights,
-  findTrainedExercises,
-} from "../repository/setLogs.ts";
 import { loadActiveSheets } from "../service/activeSheets.ts";
+import {
+  listBestWeights,
+  listTrainedExercises,
+} from "../service/exerciseHistory.ts";
 import { listObservedSessions, listSessions } from "../service/history.ts";
 import {
   abandonSession,
@@ -36,10 +36,10 @@ export function serveSessions({ on, ctx }: Api): void {
     days: await findTrainedDays(ctx.db.read, actor.id, query.month),
   }));
   on(routes.listTrainedExercises, async ({ actor }) => ({
-    exercises: await findTrainedExercises(ctx.db.read, actor.id),
+    exercises: await listTrainedExercises(ctx.db.read, actor.id),
   }));
   on(routes.listBestWeights, async ({ actor, query }) => ({
-    bests: await findBestWeights(ctx.db.read, actor.id, query.exerciseName),
+    bests: await listBestWeights(ctx.db.read, actor.id, query.exerciseName),
   }));
   on(routes.listMemberSessions, ({ params, query }) =>
     listObservedSessions(ctx, params.id, query.cursor),

@@ -19,26 +19,50 @@ export async function findSession(
 
 export const insertSession = precompiledInsert("session");
 
-/** Its sets go with it. */
 export async function deleteSession(db: Queries, id: string): Promise<void> {
   await db.deleteFrom("session").where("id", "=", id).execute();
 }
 
-export function findLastEnded(
-  db: Queries,
-  accountId: string,
-  states: SessionState[],
-): Promise<Pick<SessionRow, "sheetId" | "finishedAt"> | undefined> {
-  return db
-    .selectFrom("session")
-    .select(["sheetId", "finishedAt"])
-    .where("accountId", "=", accountId)
-    .where("state", "in", states)
-    .orderBy("finishedAt", "desc")
-    .orderBy("startedAt", "desc")
-    .limit(1)
-    .executeTakeFirst();
+type Ending = Pick<SessionRow, "sheetId" | "finishedAt">;
+
+function lastEndedAs(
+  ...states: SessionState[]
+): (db: Queries, accountId: string) => Promise<Ending | undefined> {
+  const select = precompiled((db, args: { accountId: string }) => {
+    // Apart, so that the search reads only the index.
+    const last = db
+      .selectFrom("session")
+      .select("id")
+      .where("accountId", "=", args.accountId)
+      .where("state", "in", states)
+      .orderBy("finishedAt", "desc")
+      .orderBy("startedAt", "desc")
+      .limit(1);
+    return db
+      .selectFrom("session")
+      .select(["sheetId", "finishedAt"])
+      .where("id", "=", last);
+  });
+  return async (db, accountId) => (await select(db, { accountId }))[0];
 }
+
+export const findLastEnded = lastEndedAs("finished", "abandoned");
+export const findLastFinished = lastEndedAs("finished");
+
+const LISTED_COLUMNS = [
+  "id",
+  "sheetId",
+  "sheetName",
+  "state",
+  "day",
+  "startedAt",
+  "finishedAt",
+  "noPointsReason",
+  "distanceM",
+  "sets",
+] as const;
+
+export type ListedSession = Pick<SessionRow, (typeof LISTED_COLUMNS)[number]>;
 
 interface SessionFilter {
   day?: string;
@@ -46,27 +70,42 @@ interface SessionFilter {
   limit: number;
 }
 
+const selectSessions = precompiled(
+  (
+    db,
+    args: {
+      accountId: string;
+      days: string;
+      startedAt: number;
+      id: string;
+      limit: number;
+    },
+  ) =>
+    db
+      .selectFrom("session")
+      .select(LISTED_COLUMNS)
+      .where("accountId", "=", args.accountId)
+      .where("day", "like", args.days)
+      .where((eb) =>
+        eb(
+          eb.refTuple("startedAt", "id"),
+          "<",
+          eb.tuple(args.startedAt, args.id),
+        ),
+      )
+      .orderBy("startedAt", "desc")
+      .orderBy("id", "desc")
+      .limit(args.limit),
+);
+
 /** Newest first. */
 export function findSessions(
   db: Queries,
   accountId: string,
-  { day, before, limit }: SessionFilter,
-): Promise<SessionRow[]> {
-  let query = db
-    .selectFrom("session")
-    .selectAll()
-    .where("accountId", "=", accountId);
-  if (day) query = query.where("day", "=", day);
-  if (before) {
-    query = query.where((eb) =>
-      eb(eb.refTuple("startedAt", "id"), "<", eb.tuple(...before)),
-    );
-  }
-  return query
-    .orderBy("startedAt", "desc")
-    .orderBy("id", "desc")
-    .limit(limit)
-    .execute();
+  { day = "%", before = [Number.MAX_SAFE_INTEGER, ""], limit }: SessionFilter,
+): Promise<ListedSession[]> {
+  const [startedAt, id] = before;
+  return selectSessions(db, { accountId, days: day, startedAt, id, limit });
 }
 
 export async function findTrainedDays(

@@ -15,19 +15,22 @@ export function toSheet(row: SheetRow): Sheet {
   };
 }
 
+const selectActiveSheets = precompiled((db, args: { accountId: string }) =>
+  db
+    .selectFrom("sheet")
+    .selectAll()
+    .where("accountId", "=", args.accountId)
+    .where("active", "=", 1)
+    .orderBy("position")
+    .orderBy("createdAt"),
+);
+
 /** In the order in which they rotate. */
 export function findActiveSheets(
   db: Queries,
   accountId: string,
 ): Promise<SheetRow[]> {
-  return db
-    .selectFrom("sheet")
-    .selectAll()
-    .where("accountId", "=", accountId)
-    .where("active", "=", 1)
-    .orderBy("position")
-    .orderBy("createdAt")
-    .execute();
+  return selectActiveSheets(db, { accountId });
 }
 
 /** Archived ones too: a workout may have started before its sheet was put away. */

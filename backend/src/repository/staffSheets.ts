@@ -1,4 +1,4 @@
-import type { Insertable, Updateable } from "kysely";
+import { sql, type Insertable, type Updateable } from "kysely";
 import type { Queries } from "../db/database.ts";
 import type { Tables } from "../db/tables/index.ts";
 import type { SheetRow } from "./sheets.ts";
@@ -55,18 +55,22 @@ export function updateSheet(
     .executeTakeFirstOrThrow();
 }
 
-/** The exercise lists of active sheets, as JSON. Copies count once. */
+/** The exercise lists of the `limit` newest active sheets, as JSON. Copies count once. */
 export async function findRecentExerciseLists(
   db: Queries,
   limit: number,
 ): Promise<string[]> {
-  const rows = await db
+  const recent = db
     .selectFrom("sheet")
+    .select(["exercises", "createdAt"])
+    .where("active", "=", sql.lit(1))
+    .orderBy("createdAt", "desc")
+    .limit(limit);
+  const rows = await db
+    .selectFrom(recent.as("recent"))
     .select("exercises")
-    .where("active", "=", 1)
     .groupBy("exercises")
     .orderBy((eb) => eb.fn.max("createdAt"), "desc")
-    .limit(limit)
     .execute();
   return rows.map((row) => row.exercises);
 }

@@ -2,15 +2,14 @@ import {
   hasTimedOut,
   type ObservedSession,
   type Session,
-  type SetLog,
   toInstant,
 } from "@gym-check/common";
 import {
   findCheckedInDays,
   findSessions,
-  type SessionRow,
+  type ListedSession,
 } from "../repository/sessions.ts";
-import { findSetLogs } from "../repository/setLogs.ts";
+import { unpackSets } from "../repository/setLogs.ts";
 import { requireAccount } from "./accounts.ts";
 import type { Context } from "./context.ts";
 import {
@@ -28,7 +27,7 @@ interface Page<Item extends Session> {
 }
 
 /** The timeout is applied on reading, so it is right after any gap and gives way to a queued finish. */
-export function toSession(row: SessionRow, sets: SetLog[]): MeasuredSession {
+export function toSession(row: ListedSession): MeasuredSession {
   const timedOut =
     row.state === "in_progress" && hasTimedOut(row.startedAt, Date.now());
   return {
@@ -41,7 +40,7 @@ export function toSession(row: SessionRow, sets: SetLog[]): MeasuredSession {
     finishedAt: row.finishedAt === null ? null : toInstant(row.finishedAt),
     noPointsReason: timedOut ? "timed_out" : (row.noPointsReason ?? undefined),
     distanceM: row.distanceM,
-    sets,
+    sets: unpackSets(row.sets),
   };
 }
 
@@ -56,12 +55,7 @@ export async function listSessions(
     limit: PAGE_QUERY_LIMIT,
   });
   const { items, next } = toPage(rows, (row) => [row.startedAt, row.id]);
-  const sets = await findSetLogs(
-    ctx.db.read,
-    items.map((row) => row.id),
-  );
-  const sessions = items.map((row) => toSession(row, sets.get(row.id) ?? []));
-  return { sessions, next };
+  return { sessions: items.map(toSession), next };
 }
 
 /** For staff, who judge a workout by its length, its sets and that day's check-in. */

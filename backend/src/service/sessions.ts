@@ -9,7 +9,6 @@ import {
   type SessionOutcome,
   type SessionProgress,
   type SessionSpan,
-  type SetLog,
 } from "@gym-check/common";
 import type { Queries, Transaction } from "../db/database.ts";
 import { type GymRow, readGym } from "../repository/gym.ts";
@@ -19,7 +18,7 @@ import {
   insertSession,
   type SessionRow,
 } from "../repository/sessions.ts";
-import { findSetLogs, insertSetLogs } from "../repository/setLogs.ts";
+import { packSets } from "../repository/setLogs.ts";
 import { findOwnSheet } from "../repository/sheets.ts";
 import { payAction } from "./awards.ts";
 import type { Context } from "./context.ts";
@@ -93,6 +92,7 @@ async function openRow(
     startedAt: startedAtMs,
     finishedAt: null,
     distanceM: null,
+    sets: packSets(body.sets),
     doneSets: body.sets.filter((set) => set.done).length,
     noPointsReason: null,
     awards: "[]",
@@ -102,16 +102,11 @@ async function openRow(
 /** Every report carries the whole session, so it replaces the last. */
 async function keep(
   db: Queries,
-  { stored, body }: Report,
+  { stored }: Report,
   row: SessionRow,
 ): Promise<void> {
   if (stored) await deleteSession(db, row.id);
   await insertSession(db, row);
-  await insertSetLogs(db, row.id, body.sets);
-}
-
-async function setsOf(db: Queries, id: string): Promise<SetLog[]> {
-  return (await findSetLogs(db, [id])).get(id) ?? [];
 }
 
 export function saveSession(
@@ -122,16 +117,14 @@ export function saveSession(
 ): Promise<Session> {
   return ctx.db.write(async (tx) => {
     const stored = await findOwnSession(tx, accountId, id);
-    if (stored && hasEnded(stored)) {
-      return toSession(stored, await setsOf(tx, id));
-    }
+    if (stored && hasEnded(stored)) return toSession(stored);
     const report = { id, accountId, body, stored };
     const startedAtMs =
       stored?.startedAt ?? spanOf(body.startedAt, body.startedAt).startedAtMs;
     const row = await openRow(tx, await readGym(tx), report, startedAtMs);
     if (!row.sheetId) throw notFound("Sheet");
     await keep(tx, report, row);
-    return toSession(row, body.sets);
+    return toSession(row);
   });
 }
 

@@ -28,7 +28,7 @@ import { notify } from "./notify.ts";
 import { notFound, Refusal } from "./refusal.ts";
 
 const MAX_LISTED_SHEETS = 50;
-const SHEETS_READ_FOR_SUGGESTIONS = 1000;
+const SHEETS_READ_FOR_SUGGESTIONS = 2000;
 const MAX_SUGGESTIONS = 500;
 
 type StoredContent = Pick<SheetRow, "name" | "exercises">;

@@ -28,20 +28,11 @@ export interface TrainingTables {
     startedAt: number;
     finishedAt: number | null;
     distanceM: number | null;
+    /** JSON, through `packSets`. */
+    sets: string;
     doneSets: number;
     noPointsReason: NoPointsReason | null;
     /** JSON: the entries of the first result, which a repeated finish returns. */
     awards: string;
-  };
-  setLog: {
-    sessionId: string;
-    exerciseIndex: number;
-    setIndex: number;
-    exerciseName: string;
-    /** The name without case or accents, so that two sheets' spellings share one history. */
-    exerciseKey: string;
-    weightKg: number;
-    reps: number;
-    done: Flag;
   };
 }
