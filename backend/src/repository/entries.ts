@@ -9,6 +9,7 @@ import { sql, type Selectable } from "kysely";
 import type { Queries } from "../db/database.ts";
 import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
+import { END_OF_TIME } from "./challenges.ts";
 
 export type EntryRow = Selectable<Tables["pointEntry"]>;
 type NewEntry = Omit<EntryRow, "id" | "voidedAt" | "voidReason">;
@@ -149,6 +150,19 @@ export function findEntry(
     .executeTakeFirst();
 }
 
+const selectStatement = precompiled(
+  (db, args: { accountId: string; day: string; id: number; limit: number }) =>
+    db
+      .selectFrom("pointEntry")
+      .selectAll()
+      .where("accountId", "=", args.accountId)
+      .where("day", "<=", args.day)
+      .where((eb) => eb("day", "<", args.day).or("id", "<", args.id))
+      .orderBy("day", "desc")
+      .orderBy("id", "desc")
+      .limit(args.limit),
+);
+
 /** Latest day first, and within a day the latest recorded first. */
 export function findStatementPage(
   db: Queries,
@@ -156,21 +170,8 @@ export function findStatementPage(
   after: [day: string, id: number] | undefined,
   limit: number,
 ): Promise<EntryRow[]> {
-  let query = db
-    .selectFrom("pointEntry")
-    .selectAll()
-    .where("accountId", "=", accountId);
-  if (after) {
-    const [day, id] = after;
-    query = query
-      .where("day", "<=", day)
-      .where((eb) => eb("day", "<", day).or("id", "<", id));
-  }
-  return query
-    .orderBy("day", "desc")
-    .orderBy("id", "desc")
-    .limit(limit)
-    .execute();
+  const [day, id] = after ?? [END_OF_TIME, 0];
+  return selectStatement(db, { accountId, day, id, limit });
 }
 
 const selectWeeks = precompiled((db, args: { accountId: string }) =>

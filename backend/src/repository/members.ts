@@ -5,7 +5,22 @@ import type { Tables } from "../db/tables/index.ts";
 import type { AccountRow } from "./accounts.ts";
 import { matchesSearch } from "./search.ts";
 
-export type ListedRow = AccountRow & { hasSheet: boolean | number };
+const LISTED_COLUMNS = [
+  "id",
+  "role",
+  "status",
+  "firstName",
+  "lastName",
+  "searchName",
+  "email",
+  "activatedAt",
+  "underage",
+  "lastCheckInAt",
+] as const;
+
+export type ListedRow = Pick<AccountRow, (typeof LISTED_COLUMNS)[number]> & {
+  hasSheet: boolean | number;
+};
 
 /** The first part counts only in the order by absence. */
 export type MemberKey = [lastCheckInAt: number, searchName: string, id: string];
@@ -22,11 +37,12 @@ export function findMembers(
   const byAbsence = sort === "absence";
   let query = db
     .selectFrom("account")
-    .selectAll()
+    .select(LISTED_COLUMNS)
     .select(hasSheet.as("hasSheet"))
-    .where("role", show === "staff" ? "!=" : "=", "member")
-    .where("status", "!=", "deleted")
-    .where(matchesSearch(search, ["searchName", "email"]));
+    .where(matchesSearch(search, ["searchName", "email"]))
+    // A literal, to match the partial index of the staff.
+    .where("role", show === "staff" ? "<>" : "=", sql.lit("member"))
+    .where("status", "!=", "deleted");
   if (byAbsence || show === "noSheet")
     query = query.where("status", "=", "active");
   if (show === "noSheet") query = query.where((eb) => eb.not(hasSheet));
@@ -37,8 +53,11 @@ export function findMembers(
         : sql<boolean>`(search_name, id) > (${sql.join(after.slice(1))})`,
     );
   }
-  if (byAbsence) query = query.orderBy(lastVisit);
-  return query.orderBy("searchName").orderBy("id").limit(limit).execute();
+  // Given the plain columns, SQLite would read the whole table in name order, which is slower.
+  const order = byAbsence
+    ? sql`${lastVisit}, search_name || '', id || ''`
+    : sql`search_name, id`;
+  return query.orderBy(order).limit(limit).execute();
 }
 
 export function findVisits(

@@ -1,5 +1,10 @@
 import type { NameChoice, Role } from "@gym-check/common";
-import { sql, type Insertable, type SqlBool } from "kysely";
+import {
+  sql,
+  type Insertable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from "kysely";
 import type { Queries } from "../db/database.ts";
 import type { Tables } from "../db/tables/index.ts";
 import {
@@ -8,6 +13,7 @@ import {
   isUnblocked,
   isVisible,
   NAME_COLUMNS,
+  precompiledForViewer,
   type AuthoredTable,
   type Viewer,
 } from "./visibility.ts";
@@ -27,31 +33,50 @@ export interface PostRow extends AuthoredRow {
   photoId: string | null;
   widthPx: number | null;
   heightPx: number | null;
+  commentCount: number;
 }
 
 /** One row by its id, or the newest rows before a place in the list. */
 export type Selection = { id: string } | { beforeSeq?: number; limit: number };
 
-export function findPosts(
+function visiblePosts(
   db: Queries,
   viewer: Viewer,
-  selection: Selection,
-): Promise<PostRow[]> {
-  const posts = db
+): SelectQueryBuilder<Tables, "post", PostRow> {
+  const commentCount = sql<number>`(select count(*) from comment
+    join account on account.id = comment.author_id
+    where comment.post_id = post.id and ${isVisible("comment", viewer)})`;
+  return db
     .selectFrom("post")
     .innerJoin("account", "account.id", "post.authorId")
     .leftJoin("media", "media.postId", "post.id")
     .select(["post.seq", "post.id", "post.authorId", "post.text", "post.at"])
     .select(["media.id as photoId", "media.widthPx", "media.heightPx"])
     .select([...NAME_COLUMNS, isHidden("post").as("hidden")])
+    .select(commentCount.as("commentCount"))
     .where(isVisible("post", viewer));
-  return "id" in selection
-    ? posts.where("post.id", "=", selection.id).execute()
-    : posts
-        .where("post.seq", "<", selection.beforeSeq ?? Number.MAX_SAFE_INTEGER)
-        .orderBy("post.seq", "desc")
-        .limit(selection.limit)
-        .execute();
+}
+
+const selectPost = precompiledForViewer((db, viewer, args: { id: string }) =>
+  visiblePosts(db, viewer).where("post.id", "=", args.id),
+);
+
+const selectPosts = precompiledForViewer(
+  (db, viewer, args: { beforeSeq: number; limit: number }) =>
+    visiblePosts(db, viewer)
+      .where("post.seq", "<", args.beforeSeq)
+      .orderBy("post.seq", "desc")
+      .limit(args.limit),
+);
+
+export function findPosts(
+  db: Queries,
+  viewer: Viewer,
+  selection: Selection,
+): Promise<PostRow[]> {
+  if ("id" in selection) return selectPost(db, viewer, selection);
+  const { beforeSeq = Number.MAX_SAFE_INTEGER, limit } = selection;
+  return selectPosts(db, viewer, { beforeSeq, limit });
 }
 
 export function findComments(
@@ -77,37 +102,19 @@ export function findComments(
     .execute();
 }
 
-export async function countComments(
-  db: Queries,
-  viewer: Viewer,
-  postIds: string[],
-): Promise<Map<string, number>> {
-  const rows = await db
-    .selectFrom("comment")
-    .innerJoin("account", "account.id", "comment.authorId")
-    .select(["postId", sql<number>`count(*)`.as("count")])
-    .where("postId", "in", postIds)
-    .where(isVisible("comment", viewer))
-    .groupBy("postId")
-    .execute();
-  return new Map(rows.map((row) => [row.postId, row.count]));
-}
-
-/** Turning tags off also takes a member out of earlier posts. */
-export function findTags(
-  db: Queries,
-  viewer: Viewer,
-  postIds: string[],
-): Promise<(NamedRow & { postId: string })[]> {
-  return db
-    .selectFrom("postTag")
-    .innerJoin("account", "account.id", "postTag.accountId")
-    .select(["postId", ...NAME_COLUMNS])
-    .where("postId", "in", postIds)
-    .where(acceptsTags)
-    .where(isUnblocked(viewer))
-    .execute();
-}
+/** The tags of a stretch of posts. Turning tags off also takes a member out of earlier posts. */
+export const findTags = precompiledForViewer(
+  (db, viewer, args: { fromSeq: number; toSeq: number }) =>
+    db
+      .selectFrom("post")
+      .innerJoin("postTag", "postTag.postId", "post.id")
+      .innerJoin("account", "account.id", "postTag.accountId")
+      .select(["post.seq", ...NAME_COLUMNS])
+      .where("post.seq", ">=", args.fromSeq)
+      .where("post.seq", "<=", args.toSeq)
+      .where(acceptsTags)
+      .where(isUnblocked(viewer)),
+);
 
 export async function insertPost(
   db: Queries,

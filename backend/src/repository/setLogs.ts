@@ -1,7 +1,9 @@
 import type { SetLog } from "@gym-check/common";
+import type { SelectQueryBuilder } from "kysely";
 import { toFlag, type Flag } from "../db/columns.ts";
 import type { Queries } from "../db/database.ts";
 import { precompiled } from "../db/precompiled.ts";
+import type { Tables } from "../db/tables/index.ts";
 
 /** A set as `session.sets` holds it. Without field names, a workout takes a third of the space. */
 type PackedSet = [
@@ -13,23 +15,34 @@ type PackedSet = [
   done: Flag,
 ];
 
+type Best = [exerciseName: string, weightKg: number];
+
 export function inSheetOrder(a: SetLog, b: SetLog): number {
   return a.exerciseIndex - b.exerciseIndex || a.setIndex - b.setIndex;
 }
 
-export function packSets(sets: readonly SetLog[]): string {
-  return JSON.stringify(
-    sets
-      .toSorted(inSheetOrder)
-      .map((set): PackedSet => [
-        set.exerciseIndex,
-        set.setIndex,
-        set.exerciseName,
-        set.weightKg,
-        set.reps,
-        toFlag(set.done),
-      ]),
-  );
+/** `bests` spares the charts from unpacking every set of a member's history. */
+export function packSets(sets: readonly SetLog[]): {
+  sets: string;
+  bests: string;
+} {
+  const packed: PackedSet[] = [];
+  const bests = new Map<string, number>();
+  for (const set of sets.toSorted(inSheetOrder)) {
+    const { exerciseIndex, setIndex, exerciseName, weightKg, reps, done } = set;
+    packed.push([
+      exerciseIndex,
+      setIndex,
+      exerciseName,
+      weightKg,
+      reps,
+      toFlag(done),
+    ]);
+    // A weight that was never lifted once is not a best.
+    if (done && reps > 0)
+      bests.set(exerciseName, Math.max(bests.get(exerciseName) ?? 0, weightKg));
+  }
+  return { sets: JSON.stringify(packed), bests: JSON.stringify([...bests]) };
 }
 
 export function unpackSets(packed: string): SetLog[] {
@@ -45,25 +58,44 @@ export function unpackSets(packed: string): SetLog[] {
   );
 }
 
+function newestFirst(
+  db: Queries,
+  accountId: string,
+): SelectQueryBuilder<Tables, "session", object> {
+  return db
+    .selectFrom("session")
+    .where("accountId", "=", accountId)
+    .orderBy("startedAt", "desc")
+    .orderBy("id", "desc");
+}
+
 const selectSets = precompiled(
   (db, args: { accountId: string; limit: number }) =>
-    db
-      .selectFrom("session")
-      .select(["day", "sets"])
-      .where("accountId", "=", args.accountId)
-      .orderBy("startedAt", "desc")
-      .orderBy("id", "desc")
-      .limit(args.limit),
+    newestFirst(db, args.accountId).select("sets").limit(args.limit),
 );
 
-/** Each of a member's workouts with the sets that were done, newest first. */
+/** The sets done in each of a member's workouts, newest first. */
 export async function findDoneSets(
   db: Queries,
   accountId: string,
   limit = Number.MAX_SAFE_INTEGER,
-): Promise<{ day: string; sets: SetLog[] }[]> {
-  return (await selectSets(db, { accountId, limit })).map(({ day, sets }) => ({
+): Promise<SetLog[][]> {
+  return (await selectSets(db, { accountId, limit })).map(({ sets }) =>
+    unpackSets(sets).filter((set) => set.done),
+  );
+}
+
+const selectBests = precompiled((db, args: { accountId: string }) =>
+  newestFirst(db, args.accountId).select(["day", "bests"]),
+);
+
+/** The best weights of each of a member's workouts, newest first. */
+export async function findBests(
+  db: Queries,
+  accountId: string,
+): Promise<{ day: string; bests: Best[] }[]> {
+  return (await selectBests(db, { accountId })).map(({ day, bests }) => ({
     day,
-    sets: unpackSets(sets).filter((set) => set.done),
+    bests: JSON.parse(bests) as Best[],
   }));
 }

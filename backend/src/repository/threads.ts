@@ -67,16 +67,23 @@ export async function findThread(
   return (await selectThread(db, { memberId }))[0];
 }
 
+// A cross join, because SQLite then starts from the threads and not from every account.
+function membersThreads(
+  db: Queries,
+): SelectQueryBuilder<Tables, "thread" | "account", object> {
+  return db
+    .selectFrom("thread")
+    .crossJoin("account")
+    .whereRef("account.id", "=", "thread.id")
+    .where("role", "=", "member");
+}
+
 export function findLatestThreads(
   db: Queries,
   before: [atMs: number, id: string] | undefined,
   limit: number,
 ): Promise<ThreadRow[]> {
-  let query = db
-    .selectFrom("thread")
-    .innerJoin("account", "account.id", "thread.id")
-    .select(THREAD_COLUMNS)
-    .where("role", "=", "member");
+  let query = membersThreads(db).select(THREAD_COLUMNS);
   if (before) {
     query = query.where((eb) =>
       eb(eb.refTuple("lastAt", "thread.id"), "<", eb.tuple(...before)),
@@ -90,16 +97,13 @@ export function findLatestThreads(
 }
 
 export async function countUnreadByStaff(db: Queries): Promise<number> {
-  const { count } = await db
-    .selectFrom("thread")
-    .innerJoin("account", "account.id", "thread.id")
+  const { count } = await membersThreads(db)
     .select((eb) =>
       eb.fn
         .sum<number | null>(eb("lastSeq", "-", eb.ref("staffReadSeq")))
         .as("count"),
     )
     .whereRef("lastSeq", ">", "staffReadSeq")
-    .where("role", "=", "member")
     .executeTakeFirstOrThrow();
   return count ?? 0;
 }

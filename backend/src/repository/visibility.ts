@@ -1,5 +1,7 @@
 import { REPORTS_TO_HIDE, type Role } from "@gym-check/common";
-import { sql, type RawBuilder, type SqlBool } from "kysely";
+import { sql, type Compilable, type RawBuilder, type SqlBool } from "kysely";
+import type { Queries } from "../db/database.ts";
+import { precompiled } from "../db/precompiled.ts";
 
 // Who may see what in the community is decided here, and nowhere else.
 // The conditions expect the other person's row to be joined as `account`.
@@ -50,4 +52,21 @@ export function isHidden(table: AuthoredTable): Condition {
 /** Authors still see what was hidden, so that they know and can delete it. */
 export function isVisible(table: AuthoredTable, viewer: Viewer): Condition {
   return sql`(account.id = ${viewer.id} or (${isUnblocked(viewer)} and not ${isHidden(table)}))`;
+}
+
+/** `precompiled`, for a query that uses these conditions: they depend on the viewer's role. */
+export function precompiledForViewer<Args extends object, Row>(
+  build: (db: Queries, viewer: Viewer, args: Args) => Compilable<Row>,
+): (db: Queries, viewer: Viewer, args: Args) => Promise<Row[]> {
+  const queryFor = (role: Role) =>
+    precompiled((db, args: Args & { viewerId: string }) =>
+      build(db, { id: args.viewerId, role }, args),
+    );
+  const queries = {
+    member: queryFor("member"),
+    instructor: queryFor("instructor"),
+    admin: queryFor("admin"),
+  };
+  return (db, viewer, args) =>
+    queries[viewer.role](db, { ...args, viewerId: viewer.id });
 }

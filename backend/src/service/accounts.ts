@@ -32,7 +32,9 @@ export interface Person {
   status?: "active" | "deactivated";
 }
 
-export function toAccount(row: AccountRow): Account {
+export function toAccount(
+  row: Pick<AccountRow, Exclude<keyof Account, "activated"> | "activatedAt">,
+): Account {
   return {
     id: row.id,
     role: row.role,

@@ -1,19 +1,27 @@
 import { foldForSearch, type BestWeight, type SetLog } from "@gym-check/common";
 import type { Queries } from "../db/database.ts";
-import { findDoneSets, inSheetOrder } from "../repository/setLogs.ts";
+import {
+  findBests,
+  findDoneSets,
+  inSheetOrder,
+} from "../repository/setLogs.ts";
 
 /** Enough for a rotation of sheets. The whole history is read only for exercises that these lack. */
 const RECENT_SESSIONS = 6;
 
 /** Spellings that differ in case or accents are one exercise. A history repeats a few names, so each is folded once. */
-function exerciseKeys(): (set: SetLog) => string {
+function exerciseKeys(): (exerciseName: string) => string {
   const keys = new Map<string, string>();
-  return ({ exerciseName }) => {
+  return (exerciseName) => {
     let key = keys.get(exerciseName);
     if (key === undefined)
       keys.set(exerciseName, (key = foldForSearch(exerciseName)));
     return key;
   };
+}
+
+function inKeyOrder<Value>(map: Map<string, Value>): [string, Value][] {
+  return [...map].sort(([a], [b]) => (a < b ? -1 : 1));
 }
 
 /** For each exercise named, the sets done in the latest workout that has any. */
@@ -27,20 +35,17 @@ export async function listLastSets(
   const found: SetLog[] = [];
   for (const limit of [RECENT_SESSIONS, undefined]) {
     if (missing.size === 0) break;
-    for (const { sets } of await findDoneSets(db, accountId, limit)) {
-      const wanted = sets.filter((set) => missing.has(keyOf(set)));
-      for (const set of wanted) missing.delete(keyOf(set));
+    for (const sets of await findDoneSets(db, accountId, limit)) {
+      const wanted = sets.filter((set) => missing.has(keyOf(set.exerciseName)));
+      for (const set of wanted) missing.delete(keyOf(set.exerciseName));
       found.push(...wanted);
     }
   }
   return found.sort(
-    (a, b) => inSheetOrder(a, b) || keyOf(a).localeCompare(keyOf(b)),
+    (a, b) =>
+      inSheetOrder(a, b) ||
+      keyOf(a.exerciseName).localeCompare(keyOf(b.exerciseName)),
   );
-}
-
-/** A weight that was never lifted once is not a best. */
-function wasLifted(set: SetLog): boolean {
-  return set.reps > 0;
 }
 
 /** Each under its latest spelling. */
@@ -49,21 +54,15 @@ export async function listTrainedExercises(
   accountId: string,
 ): Promise<{ exerciseName: string; bestKg: number }[]> {
   const keyOf = exerciseKeys();
-  const bests = new Map<string, { exerciseName: string; bestKg: number }>();
-  for (const { sets } of await findDoneSets(db, accountId)) {
-    for (const set of sets.filter(wasLifted)) {
-      const best = bests.get(keyOf(set));
-      if (best) best.bestKg = Math.max(best.bestKg, set.weightKg);
-      else
-        bests.set(keyOf(set), {
-          exerciseName: set.exerciseName,
-          bestKg: set.weightKg,
-        });
+  const exercises = new Map<string, { exerciseName: string; bestKg: number }>();
+  for (const { bests } of await findBests(db, accountId)) {
+    for (const [exerciseName, bestKg] of bests) {
+      const known = exercises.get(keyOf(exerciseName));
+      if (known) known.bestKg = Math.max(known.bestKg, bestKg);
+      else exercises.set(keyOf(exerciseName), { exerciseName, bestKg });
     }
   }
-  return [...bests]
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([, best]) => best);
+  return inKeyOrder(exercises).map(([, exercise]) => exercise);
 }
 
 export async function listBestWeights(
@@ -72,15 +71,13 @@ export async function listBestWeights(
   exerciseName: string,
 ): Promise<BestWeight[]> {
   const keyOf = exerciseKeys();
-  const key = foldForSearch(exerciseName);
-  const bests = new Map<string, number>();
-  for (const { day, sets } of await findDoneSets(db, accountId)) {
-    for (const set of sets) {
-      if (wasLifted(set) && keyOf(set) === key)
-        bests.set(day, Math.max(bests.get(day) ?? 0, set.weightKg));
+  const key = keyOf(exerciseName);
+  const days = new Map<string, number>();
+  for (const { day, bests } of await findBests(db, accountId)) {
+    for (const [name, weightKg] of bests) {
+      if (keyOf(name) === key)
+        days.set(day, Math.max(days.get(day) ?? 0, weightKg));
     }
   }
-  return [...bests]
-    .map(([day, weightKg]) => ({ day, weightKg }))
-    .sort((a, b) => (a.day < b.day ? -1 : 1));
+  return inKeyOrder(days).map(([day, weightKg]) => ({ day, weightKg }));
 }

@@ -9,7 +9,6 @@ import { z } from "zod";
 import type { Queries } from "../db/database.ts";
 import { deleteNotificationsAbout } from "../repository/notifications.ts";
 import {
-  countComments,
   deleteOwnPost,
   findPosts,
   findTags,
@@ -116,26 +115,28 @@ export function toAuthored(
   };
 }
 
-/** Two queries, however many posts there are. */
+/** One query, however many posts there are. */
 async function loadDetails(
   db: Queries,
   viewer: Viewer,
   rows: PostRow[],
 ): Promise<(row: PostRow) => Post> {
-  const ids = rows.map((row) => row.id);
+  const seqs = rows.map((row) => row.seq);
   const tags = Map.groupBy(
-    await findTags(db, viewer, ids),
-    (tag) => tag.postId,
+    await findTags(db, viewer, {
+      fromSeq: Math.min(...seqs),
+      toSeq: Math.max(...seqs),
+    }),
+    (tag) => tag.seq,
   );
-  const commentCounts = await countComments(db, viewer, ids);
   return (row) => ({
     ...toAuthored(viewer, row),
     photoUrl: row.photoId && mediaUrl(row.photoId),
     photoAspectRatio: row.widthPx && row.heightPx && row.widthPx / row.heightPx,
     // Sorted as shown: the order of ids or real names would hint at who is who.
-    taggedNames: (tags.get(row.id) ?? [])
+    taggedNames: (tags.get(row.seq) ?? [])
       .map((tag) => nameFor(viewer, tag))
       .sort(),
-    commentCount: commentCounts.get(row.id) ?? 0,
+    commentCount: row.commentCount,
   });
 }

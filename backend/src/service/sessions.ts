@@ -92,7 +92,7 @@ async function openRow(
     startedAt: startedAtMs,
     finishedAt: null,
     distanceM: null,
-    sets: packSets(body.sets),
+    ...packSets(body.sets),
     doneSets: body.sets.filter((set) => set.done).length,
     noPointsReason: null,
     awards: "[]",

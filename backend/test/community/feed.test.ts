@@ -1,4 +1,5 @@
 import { HOUR_MS } from "@gym-check/common";
+import Sqlite from "better-sqlite3";
 import { expect, test, vi } from "vitest";
 import { setNow } from "../support/gym.ts";
 import { uploadAs } from "../support/media.ts";
@@ -243,7 +244,12 @@ test("a page takes as many queries with 20 entries as with one", async () => {
     await report(carla, { postId: posted.id });
     await invite(ana, member, carla);
   }
-  const queries = vi.spyOn(gym.ctx.db.read.getExecutor(), "executeQuery");
+  // SQLite runs precompiled queries without Kysely.
+  const statement = Object.getPrototypeOf(new Sqlite().prepare("select 1"));
+  const queries =
+    gym.ctx.db.engine === "sqlite"
+      ? vi.spyOn(statement, "all")
+      : vi.spyOn(gym.ctx.db.read.getExecutor(), "executeQuery");
   async function countQueries() {
     const counts = [];
     for (const [viewer, url] of [
@@ -264,6 +270,7 @@ test("a page takes as many queries with 20 entries as with one", async () => {
   const few = await countQueries();
   for (const member of crowd.slice(1)) await addEntries(member);
   expect(await countQueries()).toEqual(few);
+  queries.mockRestore();
   expect(Math.min(...few)).toBeGreaterThan(1);
   expect(Math.max(...few)).toBeLessThanOrEqual(4);
 });

@@ -43,6 +43,30 @@ test("last time's numbers are the done sets of the latest workout that has any",
   expect((await ana.get("/sheets/active")).body.lastSets).toEqual([latest]);
 });
 
+test("last time's numbers reach back past any number of other workouts", async () => {
+  const { ana, finish } = await openTrainingGym();
+  await finish();
+  for (let day = 0; day < 10; day += 1) {
+    setNow(hoursFromNow(24));
+    await finish({ sets: [aSet({ exerciseName: "Row" })] });
+  }
+  expect((await ana.get("/sheets/active")).body.lastSets).toEqual([aSet()]);
+});
+
+test("spellings of an exercise share one history, under the latest", async () => {
+  const { ana, finish } = await openTrainingGym();
+  await finish({ sets: [aSet({ exerciseName: "ELEVACAO", weightKg: 20 })] });
+  setNow(hoursFromNow(2));
+  await finish({ sets: [aSet({ exerciseName: "Elevação", weightKg: 0 })] });
+  expect((await ana.call("listTrainedExercises")).exercises).toEqual([
+    { exerciseName: "Elevação", bestKg: 20 },
+  ]);
+  const query = { exerciseName: "elevacao" };
+  expect((await ana.call("listBestWeights", { query })).bests).toEqual([
+    { day: "2027-03-10", weightKg: 20 },
+  ]);
+});
+
 test("history pages by 50, newest first, through workouts that share an instant", async () => {
   const { ana, finish } = await openTrainingGym();
   await Promise.all(Array.from({ length: 51 }, () => finish()));

@@ -14,12 +14,21 @@ interface SetRow {
   done: number;
 }
 
+function bestsOf(rows: SetRow[]): [string, number][] {
+  const lifted = rows.filter((row) => row.done === 1 && row.reps > 0);
+  return [...Map.groupBy(lifted, (row) => row.exerciseName)].map(
+    ([name, sets]) => [name, Math.max(...sets.map((set) => set.weightKg))],
+  );
+}
+
 /** A workout's sets are always written and read together, so they become one column of its row. */
 async function moveSetsIntoSessions(db: Queries): Promise<void> {
-  await db.schema
-    .alterTable("session")
-    .addColumn("sets", "text", defaultsTo("[]"))
-    .execute();
+  for (const column of ["bests", "sets"]) {
+    await db.schema
+      .alterTable("session")
+      .addColumn(column, "text", defaultsTo("[]"))
+      .execute();
+  }
   for (let afterId: string | undefined = ""; afterId !== undefined;) {
     const { rows }: { rows: SetRow[] } = await sql<SetRow>`
       select * from set_log where session_id in (
@@ -35,9 +44,8 @@ async function moveSetsIntoSessions(db: Queries): Promise<void> {
         set.reps,
         set.done,
       ]);
-      await sql`update session set sets = ${JSON.stringify(packed)} where id = ${id}`.execute(
-        db,
-      );
+      await sql`update session set sets = ${JSON.stringify(packed)},
+        bests = ${JSON.stringify(bestsOf(sets))} where id = ${id}`.execute(db);
     }
     afterId = rows.at(-1)?.sessionId;
   }

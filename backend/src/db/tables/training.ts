@@ -28,8 +28,9 @@ export interface TrainingTables {
     startedAt: number;
     finishedAt: number | null;
     distanceM: number | null;
-    /** JSON, through `packSets`. */
+    /** JSON, through `packSets`: the sets, and each exercise's best weight among them. */
     sets: string;
+    bests: string;
     doneSets: number;
     noPointsReason: NoPointsReason | null;
     /** JSON: the entries of the first result, which a repeated finish returns. */
