@@ -1,7 +1,7 @@
 import { routes } from "@gym-check/common";
 import { revokeTokens } from "../security/tokens.ts";
 import { activate } from "../service/activation.ts";
-import { eraseAccount } from "../service/erasure.ts";
+import { eraseAccount, pickErasedAccounts } from "../service/erasure.ts";
 import { readProfile, updateProfile } from "../service/profile.ts";
 import { changePassword, signIn } from "../service/signIn.ts";
 import type { Api } from "./api.ts";
@@ -23,6 +23,9 @@ export function serveAuth({ on, ctx }: Api): void {
   });
   on(routes.getMe, ({ actor }) => readProfile(ctx, actor));
   on(routes.updateMe, ({ actor, body }) => updateProfile(ctx, actor.id, body));
+  on(routes.pickErasedAccounts, async ({ body }) => ({
+    ids: await pickErasedAccounts(ctx, body.ids),
+  }));
   on(routes.deleteMe, async ({ actor }) => {
     await eraseAccount(ctx, actor.id);
     return {};

@@ -4,6 +4,7 @@ export type DatabaseEvent =
   | { type: "accessChanged"; accountId: string }
   /** Name, display mode or privacy choices of this account changed. */
   | { type: "profileChanged"; accountId: string }
+  | { type: "accountErased"; accountId: string }
   | { type: "messageSent"; id: string }
   | { type: "threadRead"; threadId: string; byStaff: boolean }
   | { type: "notified"; id: number }

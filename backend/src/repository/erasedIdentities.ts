@@ -1,7 +1,12 @@
 import type { Queries } from "../db/database.ts";
 
-export async function listErasedIdentities(db: Queries): Promise<Set<string>> {
-  const rows = await db.selectFrom("erasedIdentity").select("hash").execute();
+/** All of them, or those `among` some hashes. */
+export async function listErasedIdentities(
+  db: Queries,
+  among?: string[],
+): Promise<Set<string>> {
+  const all = db.selectFrom("erasedIdentity").select("hash");
+  const rows = await (among ? all.where("hash", "in", among) : all).execute();
   return new Set(rows.map((row) => row.hash));
 }
 

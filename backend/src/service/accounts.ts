@@ -62,7 +62,7 @@ export function newAccountRow(person: Person): NewAccountRow {
 /** How `erasedIdentity` remembers someone who deleted their account. */
 export function identityHash(
   gym: GymRow,
-  kind: "email" | "externalId",
+  kind: "email" | "externalId" | "id",
   value: string,
 ): string {
   return createHmac("sha256", gym.secret)

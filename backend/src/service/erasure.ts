@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { deleteAccountRow, insertAccount } from "../repository/accounts.ts";
-import { insertErasedIdentity } from "../repository/erasedIdentities.ts";
-import { readGym } from "../repository/gym.ts";
+import {
+  insertErasedIdentity,
+  listErasedIdentities,
+} from "../repository/erasedIdentities.ts";
+import { findGym, readGym } from "../repository/gym.ts";
 import { moveLedger } from "../repository/ledgerOwner.ts";
 import { replaceClipsWithText } from "../repository/threads.ts";
 import { announceAccessChange } from "../security/tokens.ts";
@@ -36,7 +39,7 @@ export async function eraseAccount(
     await moveLedger(tx, account, anonymous.id);
 
     const gym = await readGym(tx);
-    for (const kind of ["email", "externalId"] as const) {
+    for (const kind of ["email", "externalId", "id"] as const) {
       const value = account[kind];
       if (value !== null)
         await insertErasedIdentity(tx, identityHash(gym, kind, value));
@@ -45,6 +48,19 @@ export async function eraseAccount(
     await replaceClipsWithText(tx, accountId, "This audio was deleted.");
     await deleteAccountRow(tx, accountId);
     await announceAccessChange(tx, accountId);
+    tx.publish({ type: "accountErased", accountId });
   });
   await ctx.db.scrub();
+}
+
+/** An id that is merely unknown does not count: a server on the wrong database must not empty phones. */
+export async function pickErasedAccounts(
+  { db }: Context,
+  accountIds: string[],
+): Promise<string[]> {
+  const gym = await findGym(db.read);
+  if (!gym) return [];
+  const hashOf = (id: string): string => identityHash(gym, "id", id);
+  const erased = await listErasedIdentities(db.read, accountIds.map(hashOf));
+  return accountIds.filter((id) => erased.has(hashOf(id)));
 }

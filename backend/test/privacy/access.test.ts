@@ -133,6 +133,7 @@ describe("the socket", () => {
     other: TO_MEMBERS,
     blocked: TO_MEMBERS,
     instructor: [
+      "account.erased",
       "message.new",
       "notification.new",
       "pong",
@@ -189,6 +190,8 @@ describe("the socket", () => {
       await comment(zelda, callersPost, ZELDA.comment).catch(
         () => "Refused for the member whom she blocked",
       );
+      const leaver = await gym.addMember("Lea");
+      await leaver.call("deleteMe", { body: { confirmation: "DELETE" } });
       await gym.checkIn(friend);
       const { members } = await socket.next(
         "presence.training",

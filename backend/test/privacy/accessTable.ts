@@ -54,6 +54,7 @@ export function accessTable(world, code) {
       [401, 409, 409, 409],
       { body: { confirmsAdult: true, birthDate: "1990-01-01", password } },
     ],
+    ["pickErasedAccounts", ANYONE, { body: { ids: [zelda.id] } }],
     ["getMe", SIGNED_IN],
     ["updateMe", SIGNED_IN, { body: { displayMode: "full" } }],
     [

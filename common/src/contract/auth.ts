@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { acknowledged, day } from "./fields.ts";
+import { acknowledged, day, id } from "./fields.ts";
 import { gymName, timeZone } from "./gym.ts";
 import { route } from "./route.ts";
 import {
@@ -20,6 +20,8 @@ const birthDate = day.refine(
   (value) => value >= "1900-01-01",
   "Check the year of birth",
 );
+
+export const MAX_IDS_ASKED = 100;
 
 export const authRoutes = {
   setUp: route({
@@ -114,6 +116,15 @@ export const authRoutes = {
       })
       .partial(),
     response: user,
+  }),
+  pickErasedAccounts: route({
+    method: "POST",
+    path: "/auth/erased",
+    summary:
+      "Which of these accounts were deleted, so that a phone can erase what it keeps for them",
+    access: "public",
+    body: z.strictObject({ ids: z.array(id).min(1).max(MAX_IDS_ASKED) }),
+    response: z.object({ ids: z.array(id) }),
   }),
   deleteMe: route({
     method: "DELETE",

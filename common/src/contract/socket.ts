@@ -46,6 +46,7 @@ export const serverFrame = z.discriminatedUnion("type", [
   z.object({ type: z.literal("pong") }),
   z.object({ type: z.literal("message.new"), message: chatMessage }),
   refusal.extend({ type: z.literal("message.refused"), id: id.optional() }),
+  z.object({ type: z.literal("account.erased"), accountId: id }),
   z.object({ type: z.literal("thread.read"), threadId: id }),
   z.object({
     type: z.literal("notification.new"),

@@ -3,7 +3,12 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { spacing } from "../theme";
 import { Button } from "./Button";
 import { Stack } from "./Layout";
-import { MissingData, type QueryResult, StaleNotice } from "./QueryState";
+import {
+  MissingData,
+  type QueryResult,
+  shownData,
+  StaleNotice,
+} from "./QueryState";
 
 interface PagedResult<Page> extends QueryResult<{ pages: Page[] }> {
   hasNextPage: boolean;
@@ -39,8 +44,9 @@ export function PagedList<Page, Item>({
   onRefresh,
 }: Props<Page, Item>): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
+  const data = shownData(query);
   // An item that moves between two requests can arrive on two pages.
-  const loaded = query.data?.pages.flatMap(itemsOf) ?? [];
+  const loaded = data?.pages.flatMap(itemsOf) ?? [];
   const items = [
     ...new Map(loaded.map((item) => [keyOf(item), item])).values(),
   ];
@@ -79,11 +85,11 @@ export function PagedList<Page, Item>({
         }
         ListEmptyComponent={
           <View style={styles.empty}>
-            {query.data ? empty : <MissingData query={query} />}
+            {data ? empty : <MissingData query={query} />}
           </View>
         }
         ListFooterComponent={
-          query.hasNextPage ? (
+          data && query.hasNextPage ? (
             <Button
               variant="plain"
               size="small"

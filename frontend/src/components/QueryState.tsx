@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { errorMessage, isOffline } from "../utils/errorMessage";
+import { errorMessage, isOffline, isWithdrawn } from "../utils/errorMessage";
 import { ErrorState } from "./EmptyState";
 import { Notice } from "./Notice";
 import { Skeleton } from "./Skeleton";
@@ -17,19 +17,27 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Data that is already here stays on screen when a refresh fails. */
+/** Data that is already here stays on screen when a refresh fails, unless it was withdrawn. */
+export function shownData<Data>({
+  data,
+  error,
+}: Omit<QueryResult<Data>, "refetch">): Data | undefined {
+  return isWithdrawn(error) ? undefined : data;
+}
+
 export function QueryState<Data>({
   query,
   skeleton,
   children,
 }: Props<Data>): ReactNode {
-  if (query.data === undefined) {
+  const data = shownData(query);
+  if (data === undefined) {
     return <MissingData query={query} skeleton={skeleton} />;
   }
   return (
     <>
       <StaleNotice query={query} />
-      {children(query.data)}
+      {children(data)}
     </>
   );
 }
@@ -45,7 +53,7 @@ export function MissingData({
 export function StaleNotice({
   query,
 }: Pick<Props<unknown>, "query">): ReactNode {
-  if (!query.error || query.data === undefined) return null;
+  if (!query.error || shownData(query) === undefined) return null;
   const offline = isOffline(query.error);
   return (
     <Notice

@@ -1,3 +1,7 @@
 export function eraseTemporaryFile({ uri }: { uri: string }): void {
   URL.revokeObjectURL(uri);
 }
+
+export function eraseAllTemporaryFiles(): void {
+  // A browser keeps them in the page's memory only.
+}

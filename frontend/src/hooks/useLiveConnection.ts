@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { baseApi } from "../api/baseApi";
 import { sendRequest } from "../api/sendRequest";
 import { connectSocket, wakeSocket } from "../api/socket";
-import type { Tag } from "../api/tags";
+import { TAGS, type Tag } from "../api/tags";
 import { selectToken } from "../store/authSlice";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { useIsInFront } from "./useIsInFront";
@@ -36,4 +36,10 @@ export function useLiveConnection(): void {
   useSocketFrame("ready", () => refresh("Threads", "Notifications"));
   useSocketFrame("message.new", () => refresh("Threads", "Notifications"));
   useSocketFrame("thread.read", () => refresh("Threads", "Notifications"));
+  // The admin who is deleting it keeps their screen until the reply comes.
+  useSocketFrame("account.erased", () => {
+    void Promise.all(dispatch(baseApi.util.getRunningMutationsThunk())).then(
+      () => refresh(...TAGS),
+    );
+  });
 }

@@ -74,6 +74,10 @@ export const authSlice = createSlice({
       ...NOBODY,
       leftBecause: action.payload,
     }),
+    /** The refused token turns out to have been a deleted account's. */
+    deletionLearned: (state) => {
+      if (state.leftBecause === "expired") state.leftBecause = "deleted";
+    },
     accountDeleted: (): AuthState => ({
       phase: "signedOut",
       ...NOBODY,
@@ -97,6 +101,7 @@ export const authSlice = createSlice({
 
 export const {
   accountDeleted,
+  deletionLearned,
   inviteCodeAccepted,
   launchedSignedOut,
   launchFailed,

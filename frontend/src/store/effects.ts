@@ -1,5 +1,6 @@
 import { authEffects } from "./authEffects";
 import { connectionEffects } from "./connectionEffects";
+import { leftoverEffects } from "./leftoverEffects";
 import { persistenceEffects } from "./persistence/persistenceEffects";
 import { restEffects } from "./rest/restEffects";
 import { queueEffects } from "./session/queueEffects";
@@ -10,6 +11,7 @@ import type { Listen } from "./thunk";
 export const effects: ((listen: Listen) => void)[] = [
   persistenceEffects,
   authEffects,
+  leftoverEffects,
   connectionEffects,
   queueEffects,
   timeoutEffects,

@@ -123,4 +123,9 @@ test("a file is previewed with its problems, imported, and its invite codes shar
       expect.stringContaining('"Célia","Conceição"'),
     ]),
   );
+
+  expect(files.cached().sort()).toEqual(["invite-codes.csv", "members.csv"]);
+  await tap("Back");
+  await tap("Back");
+  await waitFor(() => expect(files.cached()).toEqual([]));
 });

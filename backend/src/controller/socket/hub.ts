@@ -122,6 +122,11 @@ export function createHub(ctx: Context, log: FastifyBaseLogger): Hub {
       case "accessChanged":
         for (const peer of peersOf(event.accountId)) await confirm(peer);
         return presence.refresh();
+      case "accountErased":
+        return sendTo((peer) => peer.role !== "member", {
+          type: "account.erased",
+          accountId: event.accountId,
+        });
       case "presence":
       case "profileChanged":
         return presence.refresh();

@@ -6,6 +6,7 @@ const RETRY_MS = 5000;
 export interface Documents {
   /** Null only when there is no such document; a failed read rejects. */
   read: (key: string) => Promise<string | null>;
+  keys: () => Promise<readonly string[]>;
   write: (key: string, text: string) => void;
   /** Erases every document whose key starts with `prefix`. */
   erase: (prefix: string) => void;
@@ -69,6 +70,7 @@ export function openDocuments(
       const unsaved = waiting.get(key);
       return unsaved === undefined ? AsyncStorage.getItem(key) : unsaved;
     },
+    keys: () => flush().then(() => AsyncStorage.getAllKeys()),
     write: (key, text) => {
       waiting.set(key, text);
       void flush();

@@ -1,4 +1,11 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import { writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -15,17 +22,27 @@ export const files = {
   shared: [] as string[],
   /** What the picker returns next. Until this is called, it is cancelled. */
   offer(name: string, content: string) {
-    writeFileSync(join(folder(), name), content);
-    const size = Buffer.byteLength(content);
-    files.picked = { uri: `file://${join(folder(), name)}`, name, size };
+    const uri = files.putInCache("DocumentPicker", name, content);
+    files.picked = { uri, name, size: Buffer.byteLength(content) };
   },
+  putInCache(subfolder: string, name: string, content: string | Buffer = "") {
+    mkdirSync(join(folder(), subfolder), { recursive: true });
+    writeFileSync(join(folder(), subfolder, name), content);
+    return `file://${join(folder(), subfolder, name)}`;
+  },
+  cached: () =>
+    readdirSync(folder(), { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map(({ name }) => name),
   reset() {
+    if (madeFolder) rmSync(madeFolder, { recursive: true });
+    madeFolder = undefined;
     files.picked = undefined;
     files.shared = [];
   },
 };
 
-afterAll(() => madeFolder && rmSync(madeFolder, { recursive: true }));
+afterAll(() => files.reset());
 
 export const expoDocumentPicker = {
   getDocumentAsync: async () =>
@@ -44,6 +61,14 @@ export const expoFileSystem = {
     get cache() {
       return `file://${folder()}`;
     },
+  },
+  Directory: class {
+    constructor(...parts) {
+      this.path = parts.join("/").replace("file://", "");
+    }
+    delete() {
+      rmSync(this.path, { recursive: true });
+    }
   },
   File: class extends clipFiles.File {
     constructor(...parts) {

@@ -11,6 +11,7 @@ import {
 } from "../../../components";
 import { pickFile } from "../../../device/filePicker";
 import type { UploadFile } from "../../../device/uploadForm";
+import { useTemporaryFile } from "../../../hooks/useTemporaryFile";
 import { formatCount } from "../../../utils/format";
 import type { ScreenProps } from "../../params";
 import { ImportSummary } from "./components/ImportSummary";
@@ -22,6 +23,7 @@ export function ImportMembersScreen({
   const [pickError, setPickError] = useState<unknown>();
   const [requestPreview, preview] = useImportMembersMutation();
   const [apply, applied] = useImportMembersMutation();
+  useTemporaryFile(file?.uri);
   const changeCount = preview.data
     ? preview.data.created + preview.data.updated
     : 0;

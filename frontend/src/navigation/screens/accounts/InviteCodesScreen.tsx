@@ -9,7 +9,9 @@ import {
   SwitchRow,
   Text,
 } from "../../../components";
-import { saveCsv } from "../../../device/saveCsv";
+import { INVITE_CODES_FILE } from "../../../constants/fileNames";
+import { csvCopyUri, saveCsv } from "../../../device/saveCsv";
+import { useTemporaryFile } from "../../../hooks/useTemporaryFile";
 import { formatCount } from "../../../utils/format";
 
 export function InviteCodesScreen(): ReactNode {
@@ -17,10 +19,11 @@ export function InviteCodesScreen(): ReactNode {
   const [saveError, setSaveError] = useState<unknown>();
   const [issue, { data: list, error, isLoading }] =
     useIssueInviteCodesMutation();
+  useTemporaryFile(csvCopyUri(INVITE_CODES_FILE));
 
   function save(csv: string): void {
     setSaveError(undefined);
-    saveCsv("invite-codes.csv", csv).catch(setSaveError);
+    saveCsv(INVITE_CODES_FILE, csv).catch(setSaveError);
   }
 
   async function issueAndSave(): Promise<void> {

@@ -5,6 +5,7 @@ import { EmptyState, PagedList, Screen } from "../../../components";
 import { useIsInFront } from "../../../hooks/useIsInFront";
 import { useSocketReady } from "../../../hooks/useSocketReady";
 import { useUser } from "../../../hooks/useUser";
+import { isWithdrawn } from "../../../utils/errorMessage";
 import type { ScreenProps } from "../../params";
 import { MessageBubble } from "./components/MessageBubble";
 import { MessageComposer } from "./components/MessageComposer";
@@ -42,6 +43,18 @@ function Conversation({ threadId }: { threadId: string }): ReactNode {
     if (isWatched && isReady && seenSeq)
       void markRead({ params: { id: threadId }, body: { seq: seenSeq } });
   }, [isWatched, isReady, markRead, seenSeq, threadId]);
+
+  if (isWithdrawn(history.error)) {
+    return (
+      <Screen eyebrow="Chat" title="Member">
+        <EmptyState
+          icon="chatbubbles-outline"
+          title="This conversation is gone"
+          message="The account was deleted, or is no longer a member's."
+        />
+      </Screen>
+    );
+  }
 
   const memberName = history.data?.pages[0]?.memberName;
   return (

@@ -11,6 +11,7 @@ import { sendRequest } from "../../../api/sendRequest";
 import { useSocketFrame } from "../../../hooks/useSocketFrame";
 import { useSocketReady } from "../../../hooks/useSocketReady";
 import { useAppDispatch } from "../../../store/hooks";
+import { isWithdrawn } from "../../../utils/errorMessage";
 
 const CATCH_UP_RETRY_MS = 3000;
 
@@ -46,6 +47,9 @@ export function useTranscript(
     if (message.threadId === threadId)
       setLater((known) => withMessages(known, [message]));
   });
+  useSocketFrame("account.erased", ({ accountId }) => {
+    if (accountId === threadId) void history.refetch();
+  });
   useSocketFrame("ready", () => {
     if (history.isError && !pages) void history.refetch();
   });
@@ -58,6 +62,7 @@ export function useTranscript(
         sendRequest(routes.listMessages, request, signal),
       );
       if (error) {
+        if (isWithdrawn(error)) void history.refetch();
         // Without a socket there is no need to insist: its return starts this again.
         if (!isReady || (error.kind !== "network" && error.kind !== "server"))
           return;

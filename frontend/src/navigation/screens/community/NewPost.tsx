@@ -8,7 +8,7 @@ import {
 } from "@gym-check/common";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useCreatePostMutation } from "../../../api/communityApi";
 import { useUploadMediaMutation } from "../../../api/mediaApi";
@@ -21,7 +21,7 @@ import {
   Screen,
 } from "../../../components";
 import type { Photo } from "../../../device/photoPicker";
-import { eraseTemporaryFile } from "../../../device/temporaryFile";
+import { useTemporaryFile } from "../../../hooks/useTemporaryFile";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { formatNumber } from "../../../utils/format";
 import type { ScreenProps } from "../../params";
@@ -48,9 +48,7 @@ export function NewPostScreen({
   const uploaded = useRef<{ uri: string; id: string }>(null);
   const hasDraft = formState.isDirty || photo !== null || tagged.length > 0;
 
-  useEffect(() => {
-    if (photo) return () => eraseTemporaryFile(photo);
-  }, [photo]);
+  useTemporaryFile(photo?.uri);
 
   // A retry after a failed post does not send the photo a second time.
   async function uploadOnce({ uri }: Photo): Promise<string> {

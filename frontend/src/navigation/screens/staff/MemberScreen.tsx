@@ -10,6 +10,7 @@ import {
   SettingsGroup,
   ValueRow,
 } from "../../../components";
+import { shownData } from "../../../components/QueryState";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import { useToday } from "../../../hooks/useToday";
@@ -28,7 +29,7 @@ export function MemberScreen({
   const isAdmin = useUser().role === "admin";
   const query = useGetMemberQuery({ params: { id: memberId } });
   useRefetchOnFocus(query.refetch);
-  const member = query.currentData;
+  const member = shownData({ ...query, data: query.currentData });
   return (
     <Screen
       eyebrow={

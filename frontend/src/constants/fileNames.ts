@@ -1,0 +1,1 @@
+export const INVITE_CODES_FILE = "invite-codes.csv";
