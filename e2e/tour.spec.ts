@@ -1,43 +1,14 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { PHONE } from "./support/browser.ts";
 import { expect, test } from "./support/fixtures.ts";
+import { layOutEveryWay, setTextScale } from "./support/layouts.ts";
 import { areas, SAMPLE_SERVER, visit } from "./support/tour.ts";
 
-const NARROW = { width: 320, height: 568 };
 const STANDARDS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
-
-/** Runs in the page: controls too small for a thumb, and controls or text past the right edge. */
-function findLayoutFaults() {
-  const CONTROLS =
-    "a[href], button, input, textarea, [role=button], [role=tab], [role=checkbox], [role=radio], [role=switch]";
-  const scrollsSideways = (element) =>
-    element &&
-    ((/auto|scroll/.test(getComputedStyle(element).overflowX) &&
-      getComputedStyle(element).overflowY === "hidden") ||
-      scrollsSideways(element.parentElement));
-  const faults = [];
-  for (const element of document.querySelectorAll(`${CONTROLS}, [dir=auto]`)) {
-    const { width, height, right } = element.getBoundingClientRect();
-    if (width === 0 || element.closest("[aria-hidden=true], [inert]")) continue;
-    const name = element.ariaLabel ?? element.textContent;
-    const isControl =
-      element.matches(CONTROLS) && !element.parentElement.closest(CONTROLS);
-    // Seven days of a calendar cannot each have 44 points of a 320-point screen.
-    const leastWidth = innerWidth < 360 ? 36 : 43.5;
-    if (isControl && (width < leastWidth || height < 43.5)) {
-      faults.push(`"${name}" is ${Math.round(width)} x ${Math.round(height)}`);
-    }
-    if (right > innerWidth + 1 && !scrollsSideways(element.parentElement)) {
-      faults.push(`"${name}" runs off a screen ${innerWidth} wide`);
-    }
-  }
-  return faults;
-}
 
 test.use({ serverOptions: SAMPLE_SERVER, timezoneId: "UTC" });
 
 for (const { area, stops } of areas) {
-  test(`${area}: every screen passes axe in light and dark, fits a narrow phone and has large targets`, async ({
+  test(`${area}: every screen passes axe in light and dark, and holds on a narrow phone, with large text and on a desk`, async ({
     server,
     openApp,
   }) => {
@@ -57,16 +28,35 @@ for (const { area, stops } of areas) {
         );
         expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
       }
-      for (const viewport of [NARROW, PHONE.viewport]) {
-        await page.setViewportSize(viewport);
-        await page.waitForTimeout(150);
-        expect
-          .soft(
-            await page.evaluate(findLayoutFaults),
-            `${name}, ${viewport.width} wide`,
-          )
-          .toEqual([]);
+      for await (const { layout, faults } of layOutEveryWay(page)) {
+        await page.screenshot({
+          path: `test-results/screens/${area}-${name}-${layout}.png`,
+        });
+        expect.soft(faults, `${name}, ${layout}`).toEqual([]);
       }
     }
   });
 }
+
+test("text follows the browser's font size, within the limits of its kind", async ({
+  server,
+  openApp,
+}) => {
+  const stops = [{ name: "home", as: "member", path: "" }];
+  for await (const { page } of visit(stops, server, openApp)) {
+    await setTextScale(page, 3);
+    const sizes = [
+      [page.getByText(/^Level \d+$/), "30px"],
+      [page.getByRole("heading", { level: 1 }), "40px"],
+      [page.getByText(/^\d,\d{3}$/), "92px"],
+      [page.getByText("Community", { exact: true }), "13.2px"],
+    ];
+    for (const [text, size] of sizes)
+      await expect(text).toHaveCSS("font-size", size);
+    await page.goto("settings/password");
+    await expect(page.getByLabel("New password")).toHaveCSS(
+      "font-size",
+      "32px",
+    );
+  }
+});

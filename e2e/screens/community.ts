@@ -51,5 +51,6 @@ export default [
       await page.goto("settings/blocked");
     },
   },
+  { name: "staff-feed", as: "instructor", path: "staff/community" },
   { name: "reports-queue", as: "instructor", path: "staff/reports" },
 ];

@@ -19,8 +19,17 @@ const stops = [
   { name: "bar", open: (page) => page.keyboard.press("Escape") },
   { name: "bar-on-home", open: (page) => openTab(page, "Home") },
   {
+    name: "offline",
+    async open(page) {
+      await page.context().setOffline(true);
+      await openTab(page, "Workout");
+      await page.getByText("You are offline").waitFor();
+    },
+  },
+  {
     name: "over",
     async open(page) {
+      await page.context().setOffline(false);
       await press(page, "Open rest timer");
       await page.clock.setSystemTime(Date.now() + 200_000);
       await press(page, "−15 s");

@@ -20,6 +20,7 @@ export default [
   { name: "home", as: "admin", path: "staff" },
   stop("member", 0, "Ana Souza"),
   stop("attendance", 0, "Attendance"),
+  stop("workouts", 1, "Workouts"),
   stop("assessments", 1, "See all"),
   stop("new-assessment", 1, "Add assessment"),
   {

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from "react";
 import { StyleSheet } from "react-native";
-import { radii, spacing, useColors } from "../theme";
+import { radii, spacing, useColors, useHasLargeText } from "../theme";
 import { BottomSheet } from "./BottomSheet";
 import { type Action, Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -23,6 +23,7 @@ interface Props {
 
 export function ActionSheet({ actions, ...sheet }: Props): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const chosen = useRef<SheetAction>(undefined);
 
   function runChosen(): void {
@@ -47,7 +48,11 @@ export function ActionSheet({ actions, ...sheet }: Props): ReactNode {
                 chosen.current = action;
                 sheet.onClose();
               }}
-              style={[styles.tile, { borderColor: colors.track }]}
+              style={[
+                styles.tile,
+                !hasLargeText && styles.third,
+                { borderColor: colors.track },
+              ]}
             >
               <Icon name={action.icon} size={28} tone={tone} />
               <Text variant="listTitle" tone={tone} align="center">
@@ -64,9 +69,10 @@ export function ActionSheet({ actions, ...sheet }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: "stretch" },
+  third: { flexBasis: "30%" },
   tile: {
     flexGrow: 1,
-    flexBasis: "30%",
+    flexShrink: 1,
     minHeight: 96,
     alignItems: "center",
     justifyContent: "center",

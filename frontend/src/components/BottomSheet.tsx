@@ -7,7 +7,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { contentWidth, radii, spacing, useColors } from "../theme";
+import { CONTENT_WIDTH, radii, spacing, useColors } from "../theme";
 import { Overlay, type OverlayProps } from "./Overlay";
 import { Surface } from "./Surface";
 import { Text } from "./Text";
@@ -96,7 +96,7 @@ function Panel({ progress, title, onClose, children }: PanelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: "100%", maxWidth: contentWidth.regular, flexShrink: 1 },
+  frame: { width: "100%", maxWidth: CONTENT_WIDTH, flexShrink: 1 },
   panel: {
     flexShrink: 1,
     borderBottomLeftRadius: 0,

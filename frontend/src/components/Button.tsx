@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { radii, spacing, type Tone, useColors } from "../theme";
 import { Icon, type IconName } from "./Icon";
+import { useShareOfRow } from "./Layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
@@ -32,7 +33,7 @@ interface Props extends Action {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
-  /** Shares a row's width equally with its neighbours. */
+  /** Shares the width of a `Row` that wraps with its neighbours. */
   grow?: boolean;
   accessibilityLabel?: string;
 }
@@ -49,6 +50,7 @@ export function Button({
   accessibilityLabel = label,
 }: Props): ReactNode {
   const colors = useColors();
+  const share = useShareOfRow();
   const { text, fill, border }: Look = variants[variant];
   return (
     <Tappable
@@ -59,7 +61,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        grow && styles.grow,
+        grow && share,
         fill && { backgroundColor: colors[fill] },
         border && [styles.bordered, { borderColor: colors[border] }],
         variant === "add" && styles.dashed,
@@ -96,7 +98,6 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 54, borderRadius: radii.button },
   small: { borderRadius: radii.row, paddingHorizontal: spacing.lg },
-  grow: { flex: 1 },
   bordered: { borderWidth: 1.5 },
   dashed: { borderStyle: "dashed", minHeight: 48 },
   busy: { opacity: 1 },

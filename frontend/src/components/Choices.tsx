@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { haptics } from "../device/haptics";
-import { radii, spacing, useColors } from "../theme";
+import { radii, spacing, useColors, useHasLargeText } from "../theme";
 import { Icon } from "./Icon";
-import { Stack } from "./Layout";
+import { Row, Stack } from "./Layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
@@ -38,8 +38,11 @@ export function SegmentedControl<Value extends string | number>(
   group: Props<Value>,
 ): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   return (
-    <View
+    <Row
+      gap={0}
+      wrap={hasLargeText}
       role="radiogroup"
       aria-label={group.label}
       style={[styles.segments, { backgroundColor: colors.fill }]}
@@ -69,7 +72,7 @@ export function SegmentedControl<Value extends string | number>(
           </Tappable>
         );
       })}
-    </View>
+    </Row>
   );
 }
 
@@ -77,6 +80,8 @@ export function ChoiceCards<Value extends string | number>(
   group: Props<Value>,
 ): ReactNode {
   const colors = useColors();
+  // The inverted card shows the choice as well, and large words need the width.
+  const hasLargeText = useHasLargeText();
   return (
     <Stack gap={spacing.sm} role="radiogroup" aria-label={group.label}>
       {group.options.map((option) => {
@@ -103,11 +108,13 @@ export function ChoiceCards<Value extends string | number>(
                 </Text>
               ) : null}
             </View>
-            <Icon
-              name={selected ? "checkmark-circle" : "ellipse-outline"}
-              size={26}
-              tone={selected ? "onInk" : "outline"}
-            />
+            {!hasLargeText && (
+              <Icon
+                name={selected ? "checkmark-circle" : "ellipse-outline"}
+                size={26}
+                tone={selected ? "onInk" : "outline"}
+              />
+            )}
           </Tappable>
         );
       })}
@@ -116,7 +123,7 @@ export function ChoiceCards<Value extends string | number>(
 }
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: "row", borderRadius: radii.row },
+  segments: { alignItems: "stretch", borderRadius: radii.row },
   segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
   thumb: {
     flexGrow: 1,

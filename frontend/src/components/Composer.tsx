@@ -1,12 +1,13 @@
 import { NavigationContext } from "@react-navigation/native";
 import { type ReactNode, use, useState } from "react";
-import { Platform, StyleSheet, TextInput } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { radii, spacing, TAP_SIZE, typeScale, useColors } from "../theme";
 import { DiscardGuard } from "./DiscardGuard";
 import { Row, Stack } from "./Layout";
 import { ErrorNotice } from "./Notice";
 import { RoundButton } from "./RoundButton";
 import { Surface } from "./Surface";
+import { TextInput } from "./TextInput";
 
 interface Props {
   label: string;
@@ -62,7 +63,6 @@ export function Composer({
             numberOfLines={Platform.OS === "web" ? 1 : undefined}
             aria-label={label}
             placeholder={label}
-            placeholderTextColor={colors.tertiary}
             value={text}
             maxLength={maxLength}
             onChangeText={setText}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Animated, ScrollView, StyleSheet } from "react-native";
-import { radii, spacing } from "../theme";
+import { CONTENT_WIDTH, radii, spacing, useHasLargeText } from "../theme";
 import { Overlay, type OverlayProps } from "./Overlay";
 import { Surface } from "./Surface";
 import { Text } from "./Text";
@@ -9,6 +9,7 @@ export function Dialog({
   children,
   ...overlay
 }: OverlayProps & { children: ReactNode }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Overlay position="center" {...overlay}>
       {(progress) => {
@@ -20,6 +21,7 @@ export function Dialog({
           <Animated.View
             style={[
               styles.frame,
+              hasLargeText && styles.roomy,
               { opacity: progress, transform: [{ scale }] },
             ]}
           >
@@ -46,6 +48,7 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   frame: { width: "88%", maxWidth: 340, maxHeight: "85%" },
+  roomy: { width: "94%", maxWidth: CONTENT_WIDTH },
   panel: { flexShrink: 1 },
   content: { gap: spacing.md, padding: spacing.section },
 });

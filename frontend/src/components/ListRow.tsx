@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { radii, spacing } from "../theme";
 import { Icon } from "./Icon";
-import { Stack } from "./Layout";
+import { SplitRow } from "./Layout";
 import { Surface } from "./Surface";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -11,9 +11,10 @@ interface Props {
   title: string;
   eyebrow?: string;
   detail?: string;
-  value?: string;
+  /** A short text, figure, chip or button after the words. */
+  value?: ReactNode;
   leading?: ReactNode;
-  /** Takes the chevron's place. On a row that can be pressed it must not be a control. */
+  /** An icon in the chevron's place. */
   trailing?: ReactNode;
   onPress?: () => void;
   accessibilityLabel?: string;
@@ -32,16 +33,20 @@ export function ListRow({
   const row = (
     <Surface style={styles.row}>
       {leading}
-      <Stack gap={2} style={styles.words}>
+      <SplitRow
+        style={styles.words}
+        end={
+          value && typeof value === "string" ? (
+            <Text variant="caption">{value}</Text>
+          ) : (
+            value
+          )
+        }
+      >
         {eyebrow ? <Text variant="micro">{eyebrow}</Text> : null}
         <Text variant="listTitle">{title}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
-      </Stack>
-      {value ? (
-        <Text variant="caption" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      </SplitRow>
       {trailing ??
         (onPress && <Icon name="chevron-forward" size={16} tone="secondary" />)}
     </Surface>
@@ -69,5 +74,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   words: { flex: 1 },
-  value: { maxWidth: "45%" },
 });

@@ -4,6 +4,7 @@ import { spacing, type Tone, useColors } from "../theme";
 import { errorMessage, isOffline } from "../utils/errorMessage";
 import type { Action } from "./Button";
 import { Icon, type IconName } from "./Icon";
+import { SplitRow } from "./Layout";
 import { Surface } from "./Surface";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -32,21 +33,27 @@ export function Notice({
   return (
     <Surface style={[styles.notice, isError && { borderColor: colors.danger }]}>
       <Icon name={icon} tone={looks[tone].iconTone} />
-      <Text
-        variant="small"
-        role={isError ? "alert" : "status"}
-        aria-live="polite"
-        style={styles.message}
+      <SplitRow
+        style={styles.words}
+        end={
+          action && (
+            <Tappable onPress={() => action.onPress()} style={styles.action}>
+              <Text variant="listTitle" align="right">
+                {action.label}
+              </Text>
+            </Tappable>
+          )
+        }
       >
-        {message}
-      </Text>
-      {action && (
-        <Tappable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="listTitle" align="right">
-            {action.label}
-          </Text>
-        </Tappable>
-      )}
+        <Text
+          variant="small"
+          role={isError ? "alert" : "status"}
+          aria-live="polite"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </SplitRow>
     </Surface>
   );
 }
@@ -76,6 +83,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: 14,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { justifyContent: "center", maxWidth: "40%" },
+  words: { flex: 1, rowGap: 0 },
+  message: { paddingVertical: spacing.md },
+  action: { justifyContent: "center" },
 });

@@ -8,7 +8,7 @@ import {
   StyleSheet,
 } from "react-native";
 import { usePresence } from "../hooks/usePresence";
-import { useColors } from "../theme";
+import { TextScaleLimit, textScaleLimits, useColors } from "../theme";
 
 const IOS_DISMISS_LIMIT_MS = 300;
 
@@ -88,7 +88,10 @@ export function Overlay({
         onAccessibilityEscape={onClose}
         style={[styles.stage, { justifyContent: position }]}
       >
-        {mounted && children(progress)}
+        {/* It may have been opened from a bar. */}
+        <TextScaleLimit value={textScaleLimits.page}>
+          {mounted && children(progress)}
+        </TextScaleLimit>
       </KeyboardAvoidingView>
     </Modal>
   );

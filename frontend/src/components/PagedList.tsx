@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import { spacing } from "../theme";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { CONTENT_WIDTH, spacing } from "../theme";
 import { Button } from "./Button";
 import { Stack } from "./Layout";
 import {
@@ -45,6 +45,10 @@ export function PagedList<Page, Item>({
 }: Props<Page, Item>): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
   const data = shownData(query);
+  // Reaches to the window's edges, so that the scroll bar sits there and a mouse wheel works anywhere.
+  const margin =
+    spacing.gutter +
+    Math.max(0, useWindowDimensions().width - CONTENT_WIDTH) / 2;
   // An item that moves between two requests can arrive on two pages.
   const loaded = data?.pages.flatMap(itemsOf) ?? [];
   const items = [
@@ -63,7 +67,8 @@ export function PagedList<Page, Item>({
   }
 
   return (
-    <View style={styles.list}>
+    // Not on the list itself: with pull to refresh, the web applies a list's style twice.
+    <View style={[styles.list, { marginHorizontal: -margin }]}>
       <FlatList
         tabIndex={0}
         data={items}
@@ -76,7 +81,10 @@ export function PagedList<Page, Item>({
         onRefresh={inverted ? undefined : () => void refresh()}
         onEndReached={query.error ? undefined : loadMore}
         onEndReachedThreshold={0.5}
-        contentContainerStyle={[styles.content, { gap }]}
+        contentContainerStyle={[
+          styles.content,
+          { gap, paddingHorizontal: margin },
+        ]}
         ListHeaderComponent={
           <Stack style={Boolean(header) && styles.header}>
             {header}
@@ -105,12 +113,9 @@ export function PagedList<Page, Item>({
 }
 
 const styles = StyleSheet.create({
-  // Reaches over the screen's gutter, so that the scroll bar sits at the edge. Not on the
-  // list itself: with pull to refresh, the web applies a list's style twice.
-  list: { flex: 1, marginHorizontal: -spacing.gutter },
+  list: { flex: 1 },
   content: {
     flexGrow: 1,
-    paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.section,
   },
   header: { paddingBottom: spacing.xs },

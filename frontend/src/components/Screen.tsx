@@ -13,7 +13,15 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { contentWidth, radii, spacing, TAP_SIZE, useColors } from "../theme";
+import {
+  CONTENT_WIDTH,
+  radii,
+  spacing,
+  TAP_SIZE,
+  TextScaleLimit,
+  textScaleLimits,
+  useColors,
+} from "../theme";
 import { Row } from "./Layout";
 import { RoundButton } from "./RoundButton";
 import { ScreenHeading } from "./ScreenHeading";
@@ -27,7 +35,7 @@ interface Props {
   back?: boolean | (() => void);
   /** Round buttons at the top right. */
   actions?: ReactNode;
-  /** Buttons for the docked bar. Side by side, put them in a `Row` and let them `grow`. */
+  /** Buttons for the docked bar. Side by side, put them in a `Row` that wraps and let them `grow`. */
   dock?: ReactNode;
   /** Stays in view above the dock, with no card around it. */
   footer?: ReactNode;
@@ -35,7 +43,6 @@ interface Props {
   scroll?: boolean;
   onRefresh?: () => void;
   refreshing?: boolean;
-  wide?: boolean;
   children?: ReactNode;
 }
 
@@ -59,7 +66,6 @@ export function Screen({
   scroll = true,
   onRefresh,
   refreshing = false,
-  wide,
   children,
   ...heading
 }: Props): ReactNode {
@@ -70,14 +76,12 @@ export function Screen({
   // The keyboard is placed from the window's top, and a banner or an iOS sheet starts the screen lower.
   const [topOffset, setTopOffset] = useState(0);
   const goBack = useBackAction(back);
-  const column = [
-    styles.column,
-    { maxWidth: contentWidth[wide ? "wide" : "regular"] },
-  ];
-  const content = [column, styles.content, goBack && styles.belowBack];
+  const content = [styles.column, styles.content, goBack && styles.belowBack];
   const body = (
     <>
-      <ScreenHeading {...heading} actions={goBack ? undefined : actions} />
+      <TextScaleLimit value={textScaleLimits[scroll ? "page" : "bar"]}>
+        <ScreenHeading {...heading} actions={goBack ? undefined : actions} />
+      </TextScaleLimit>
       {children}
     </>
   );
@@ -105,7 +109,7 @@ export function Screen({
         style={styles.fill}
       >
         {goBack && (
-          <View style={[column, styles.floatingAnchor]}>
+          <View style={[styles.column, styles.floatingAnchor]}>
             <Row spread style={styles.floating}>
               <RoundButton icon="chevron-back" label="Back" onPress={goBack} />
               <Row>{actions}</Row>
@@ -129,21 +133,23 @@ export function Screen({
           <View style={[content, styles.fill]}>{body}</View>
         )}
         {(footer || dock) && (
-          <View style={[column, styles.bottom]}>
-            {footer}
-            {dock && (
-              <Surface
-                glass
-                radius={radii.sheet}
-                style={[
-                  styles.dock,
-                  { boxShadow: `0 4px 16px ${colors.shadow}` },
-                ]}
-              >
-                {dock}
-              </Surface>
-            )}
-          </View>
+          <TextScaleLimit value={textScaleLimits.bar}>
+            <View style={[styles.column, styles.bottom]}>
+              {footer}
+              {dock && (
+                <Surface
+                  glass
+                  radius={radii.sheet}
+                  style={[
+                    styles.dock,
+                    { boxShadow: `0 4px 16px ${colors.shadow}` },
+                  ]}
+                >
+                  {dock}
+                </Surface>
+              )}
+            </View>
+          </TextScaleLimit>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -152,7 +158,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: "100%", alignSelf: "center" },
+  column: { width: "100%", maxWidth: CONTENT_WIDTH, alignSelf: "center" },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

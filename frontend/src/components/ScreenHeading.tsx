@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { spacing } from "../theme";
+import { StyleSheet, View } from "react-native";
+import { spacing, useHasLargeText } from "../theme";
 import { Row, Stack } from "./Layout";
 import { Text } from "./Text";
 
@@ -17,20 +17,32 @@ export function ScreenHeading({
   subtitle,
   actions,
 }: Props): ReactNode {
+  const hasLargeText = useHasLargeText();
   if (!title && !eyebrow && !subtitle && !actions) return null;
+  const label = eyebrow ? <Text variant="label">{eyebrow}</Text> : null;
+  const words = (
+    <>
+      {title ? (
+        <Text variant="title" heading>
+          {title}
+        </Text>
+      ) : null}
+      {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
+    </>
+  );
+  // A large title needs the whole width, so the buttons keep to the label's line.
+  const titleIsBelow = hasLargeText && Boolean(actions);
   return (
-    <Row>
-      <Stack gap={spacing.xs} style={styles.words}>
-        {eyebrow ? <Text variant="label">{eyebrow}</Text> : null}
-        {title ? (
-          <Text variant="title" heading>
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
-      </Stack>
-      {actions}
-    </Row>
+    <View>
+      <Row>
+        <Stack gap={spacing.xs} style={styles.words}>
+          {label}
+          {!titleIsBelow && words}
+        </Stack>
+        {actions}
+      </Row>
+      {titleIsBelow && words}
+    </View>
   );
 }
 

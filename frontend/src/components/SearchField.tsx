@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
-import { spacing, TAP_SIZE, useColors } from "../theme";
+import { StyleSheet, View } from "react-native";
+import { spacing, TAP_SIZE } from "../theme";
 import { useFieldBox } from "./FieldFrame";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
+import { TextInput } from "./TextInput";
 
 interface Props {
   label: string;
@@ -12,14 +13,12 @@ interface Props {
 }
 
 export function SearchField({ label, value, onChangeText }: Props): ReactNode {
-  const colors = useColors();
   const box = useFieldBox();
   return (
     <View>
       <TextInput
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.tertiary}
         value={value}
         onChangeText={onChangeText}
         maxLength={100}

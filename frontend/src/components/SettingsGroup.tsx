@@ -4,7 +4,7 @@ import { haptics } from "../device/haptics";
 import { spacing } from "../theme";
 import type { Action } from "./Button";
 import { Icon } from "./Icon";
-import { Divider, Stack } from "./Layout";
+import { Divider, SplitRow, Stack } from "./Layout";
 import { SectionLabel } from "./SectionLabel";
 import { Surface } from "./Surface";
 import { Tappable } from "./Tappable";
@@ -58,14 +58,7 @@ export function ValueRow({
   ...wording
 }: ValueProps): ReactNode {
   const content = (
-    <>
-      <Words {...wording} />
-      {value ? (
-        <Text tone="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-    </>
+    <Words {...wording} end={value && <Text tone="secondary">{value}</Text>} />
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
@@ -84,15 +77,19 @@ export function SwitchRow({
 }: Wording & ToggleProps): ReactNode {
   return (
     <View style={styles.row}>
-      <Words {...wording} />
-      <Toggle
-        label={wording.label}
-        value={value}
-        disabled={disabled}
-        onChange={(next) => {
-          haptics.select();
-          onChange(next);
-        }}
+      <Words
+        {...wording}
+        end={
+          <Toggle
+            label={wording.label}
+            value={value}
+            disabled={disabled}
+            onChange={(next) => {
+              haptics.select();
+              onChange(next);
+            }}
+          />
+        }
       />
     </View>
   );
@@ -131,12 +128,12 @@ export function DangerRow({ label, onPress }: Action): ReactNode {
   );
 }
 
-function Words({ label, hint }: Wording): ReactNode {
+function Words({ label, hint, end }: Wording & { end?: ReactNode }): ReactNode {
   return (
-    <View style={styles.words}>
+    <SplitRow end={end} style={styles.words}>
       <Text variant="setting">{label}</Text>
       {hint ? <Text variant="caption">{hint}</Text> : null}
-    </View>
+    </SplitRow>
   );
 }
 
@@ -151,5 +148,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   words: { flex: 1 },
-  value: { maxWidth: "60%" },
 });

@@ -1,6 +1,12 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
-import { type TextVariant, type Tone, typeScale, useColors } from "../theme";
+import {
+  type TextVariant,
+  type Tone,
+  typeScale,
+  useColors,
+  useScaledText,
+} from "../theme";
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -11,8 +17,6 @@ interface Props extends TextProps {
 
 const QUIET_VARIANTS: TextVariant[] = ["label", "micro", "caption"];
 
-/** Numbers this large are already legible, and would leave the screen if they grew. */
-const HERO_SIZE = 60;
 const PAGE_HEADING_SIZE = 24;
 
 export function Text({
@@ -21,19 +25,23 @@ export function Text({
   align,
   heading,
   style,
+  maxFontSizeMultiplier,
   ...rest
 }: Props): ReactNode {
   const colors = useColors();
   const type = typeScale[variant];
   const size = type.fontSize ?? 0;
+  const scaled = useScaledText(
+    [type, { color: colors[tone], textAlign: align }, style],
+    maxFontSizeMultiplier,
+  );
   return (
     <NativeText
       {...(heading && {
         role: "heading",
         "aria-level": size >= PAGE_HEADING_SIZE ? 1 : 2,
       })}
-      maxFontSizeMultiplier={size >= HERO_SIZE ? 1 : undefined}
-      style={[type, { color: colors[tone], textAlign: align }, style]}
+      {...scaled}
       {...rest}
     />
   );

@@ -1,9 +1,9 @@
-import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet, TextInput } from "react-native";
-import { useColors } from "../theme";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { FieldFrame, type FieldWording, useFieldBox } from "./FieldFrame";
+import { TextInput, type TextInputProps } from "./TextInput";
 
-export type TextFieldProps = FieldWording & ComponentProps<typeof TextInput>;
+export type TextFieldProps = FieldWording & TextInputProps;
 
 export function TextField({
   label,
@@ -12,14 +12,12 @@ export function TextField({
   style,
   ...input
 }: TextFieldProps): ReactNode {
-  const colors = useColors();
   const box = useFieldBox(error);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={colors.tertiary}
         style={[box, input.multiline && styles.area, style]}
         {...input}
       />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { contentWidth, radii, spacing, useColors } from "../theme";
+import { CONTENT_WIDTH, radii, spacing, useColors } from "../theme";
 import { Reveal } from "./Reveal";
 
 /** Floats a card over the top of whatever screen is open. */
@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     pointerEvents: "box-none",
   },
-  column: { width: "100%", maxWidth: contentWidth.regular },
+  column: { width: "100%", maxWidth: CONTENT_WIDTH },
   lift: { borderRadius: radii.row },
 });

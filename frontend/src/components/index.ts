@@ -32,4 +32,5 @@ export * from "./Surface";
 export * from "./Tappable";
 export * from "./Text";
 export * from "./TextField";
+export * from "./TextInput";
 export * from "./Toast";

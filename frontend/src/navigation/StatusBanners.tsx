@@ -8,7 +8,7 @@ import { Icon, Text } from "../components";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { useAppSelector } from "../store/hooks";
 import { selectHasUnsavedChanges } from "../store/storageSlice";
-import { spacing, useColors } from "../theme";
+import { spacing, textScaleLimits, useColors } from "../theme";
 
 /** The offline and failed-save banners, which push the screens down rather than cover them. */
 export function StatusBanners({
@@ -62,7 +62,11 @@ function Banner({ icon, fill, tone, children }: BannerProps): ReactElement {
     >
       <Icon name={icon} size={16} tone={tone} />
       <View style={styles.message}>
-        <Text variant="small" tone={tone}>
+        <Text
+          variant="small"
+          tone={tone}
+          maxFontSizeMultiplier={textScaleLimits.bar}
+        >
           {children}
         </Text>
       </View>

@@ -49,8 +49,8 @@ export function TabNavigator(): ReactElement {
         tabBarLabel: ({ focused }) => (
           <Text
             tone={focused ? "ink" : "secondary"}
-            numberOfLines={1}
             maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+            align="center"
             style={styles.label}
           >
             {route.name}
@@ -110,5 +110,12 @@ const styles = StyleSheet.create({
     height: 9,
     paddingHorizontal: 0,
   },
-  label: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
+  label: {
+    // "Community" is wider than a fifth of a small phone, and its neighbours have room to spare.
+    marginHorizontal: -12,
+    fontSize: 11,
+    lineHeight: 14,
+    fontWeight: "600",
+    letterSpacing: -0.2,
+  },
 });

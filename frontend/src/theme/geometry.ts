@@ -20,4 +20,4 @@ export const radii = {
 export const TAP_SIZE = 44;
 
 /** How wide content grows on a tablet or a desk. */
-export const contentWidth = { regular: 560, wide: 880 } as const;
+export const CONTENT_WIDTH = 560;

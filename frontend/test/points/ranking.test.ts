@@ -103,7 +103,7 @@ test("last month's medals are shown, and its final ranking is one tap away", asy
   expect(screen.getByRole("button", { name: "Earlier month" })).toBeDisabled();
   await tap("Later month");
   await sees("28 days left");
-  expect(screen.queryByRole("button", { name: "Later month" })).toBeNull();
+  expect(screen.getByRole("button", { name: "Later month" })).toBeDisabled();
 });
 
 test("a new medal is announced once, and stays in the profile", async () => {

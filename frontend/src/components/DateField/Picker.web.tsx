@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { radii, spacing, useColors } from "../../theme";
+import { radii, spacing, useColors, useTextScale } from "../../theme";
 import { useColorScheme } from "../../theme/useColorScheme";
 import { useFieldBox } from "../FieldFrame";
 import type { PickerProps } from "./pickerProps";
@@ -16,6 +16,7 @@ export function Picker({
   const colors = useColors();
   const scheme = useColorScheme();
   const box = useFieldBox(error);
+  const textScale = useTextScale();
   return (
     <input
       type={mode}
@@ -37,7 +38,7 @@ export function Picker({
         color: colors.ink,
         colorScheme: scheme === "dark" ? "dark" : "light",
         fontFamily: box.fontFamily,
-        fontSize: box.fontSize,
+        fontSize: Number(box.fontSize) * textScale,
       }}
     />
   );

@@ -1,6 +1,7 @@
 import { clockAt, dayAt, timeOnDay, toInstant } from "@gym-check/common";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHasLargeText } from "../../theme";
 import { FieldFrame, type FieldWording } from "../FieldFrame";
 import { Row } from "../Layout";
 import { Picker } from "./Picker";
@@ -34,6 +35,7 @@ export function DateTimeField({
   timeZone,
   ...wording
 }: DateTimeProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const [draft, setDraft] = useState({ day: "", time: "", instant: "" });
   const { day, time } =
     value === draft.instant || value === ""
@@ -55,7 +57,7 @@ export function DateTimeField({
   return (
     <FieldFrame {...wording}>
       <Row wrap>
-        <View style={styles.day}>
+        <View style={[styles.day, hasLargeText && styles.wholeLine]}>
           <Picker
             mode="date"
             label={`${wording.label}, date`}
@@ -80,5 +82,6 @@ export function DateTimeField({
 
 const styles = StyleSheet.create({
   day: { flexGrow: 3, flexBasis: 170 },
+  wholeLine: { flexBasis: "100%" },
   time: { flexGrow: 2, flexBasis: 140 },
 });

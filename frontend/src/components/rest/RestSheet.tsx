@@ -15,7 +15,7 @@ import {
 } from "../../store/rest/restSlice";
 import { sheetClosed } from "../../store/rest/restStatusSlice";
 import { describeNext } from "../../store/rest/restWording";
-import { spacing } from "../../theme";
+import { spacing, useHasLargeText } from "../../theme";
 import { formatSigned } from "../../utils/format";
 import { BottomSheet } from "../BottomSheet";
 import { Button } from "../Button";
@@ -33,6 +33,14 @@ export function RestSheet(): ReactNode {
   const [drawn, setDrawn] = useState(rest);
   if (rest && rest !== drawn) setDrawn(rest);
   const [statusHeight, setStatusHeight] = useState(0);
+  const hasLargeText = useHasLargeText();
+  const endButton = (
+    <Button
+      grow
+      label={drawn?.isOver ? "Close" : "Skip"}
+      onPress={() => dispatch(restSkipped())}
+    />
+  );
 
   return (
     <BottomSheet
@@ -46,15 +54,14 @@ export function RestSheet(): ReactNode {
           <Text tone="secondary" align="center">
             {describeNext(drawn)}
           </Text>
-          <Row>
-            <AdjustButton rest={drawn} direction="shorter" />
-            <AdjustButton rest={drawn} direction="longer" />
-            <Button
-              grow
-              label={drawn.isOver ? "Close" : "Skip"}
-              onPress={() => dispatch(restSkipped())}
-            />
-          </Row>
+          <Stack gap={spacing.sm}>
+            <Row>
+              <AdjustButton rest={drawn} direction="shorter" />
+              <AdjustButton rest={drawn} direction="longer" />
+              {!hasLargeText && endButton}
+            </Row>
+            {hasLargeText && <Row>{endButton}</Row>}
+          </Stack>
           {/* This keeps its height, so that the buttons do not move under a thumb at zero. */}
           <Stack
             gap={spacing.lg}

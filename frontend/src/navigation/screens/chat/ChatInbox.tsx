@@ -67,7 +67,7 @@ function ThreadRow({
       eyebrow={last ? formatDateTime(last.at, timeZone) : undefined}
       title={memberName}
       detail={last ? author + messagePreview(last.text) : undefined}
-      trailing={
+      value={
         unreadCount > 0 ? (
           <Chip selected label={`${unreadCount} new`} />
         ) : undefined

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RoundButton, Row, Surface, Text } from "../../../components";
 import {
-  contentWidth,
+  CONTENT_WIDTH,
   darkColors,
   radii,
   spacing,
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
   },
   card: {
     width: "100%",
-    maxWidth: contentWidth.regular,
+    maxWidth: CONTENT_WIDTH,
     padding: 5,
     gap: spacing.xs,
   },

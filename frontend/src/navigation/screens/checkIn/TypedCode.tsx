@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import MaskInput from "react-native-mask-input";
 import { Button, FieldFrame, useFieldBox } from "../../../components";
-import { typeScale } from "../../../theme";
+import { typeScale, useScaledText } from "../../../theme";
 
 const LABEL = "Check-in code";
 const MASK = Array.from({ length: CHECK_IN_CODE_LENGTH }, () => /[A-Za-z0-9]/);
@@ -25,7 +25,7 @@ export function TypedCode({
   children,
 }: Props): ReactElement {
   const [code, setCode] = useState("");
-  const box = useFieldBox();
+  const scaled = useScaledText([useFieldBox(), styles.code]);
   const canSubmit = code.length === CHECK_IN_CODE_LENGTH && !disabled;
 
   function submit(): void {
@@ -50,7 +50,7 @@ export function TypedCode({
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="go"
-          style={[box, styles.code]}
+          {...scaled}
           onChangeText={(masked) => {
             setCode(masked);
             onEdit();

@@ -48,7 +48,7 @@ export function BlockedMembersScreen(): ReactElement {
           <ListRow
             title={block.name}
             leading={<Avatar name={block.name} />}
-            trailing={
+            value={
               <Button
                 label="Unblock"
                 accessibilityLabel={`Unblock ${block.name}`}

@@ -57,7 +57,7 @@ function KeyRow({ accessKey }: { accessKey: AccessKey }): ReactElement {
           KEY_KINDS[kind].label,
           formatDate(dayAt(Date.parse(createdAt), timeZone)),
         )}
-        trailing={
+        value={
           <Button
             label="Revoke"
             accessibilityLabel={`Revoke ${name}`}

@@ -49,9 +49,7 @@ export function NotificationsScreen(): ReactNode {
             eyebrow={joinFacts(CATEGORY_LABELS[category], formatAge(at, nowMs))}
             title={leftToRight(title)}
             detail={body}
-            trailing={
-              id >= firstNewId ? <Chip selected label="New" /> : undefined
-            }
+            value={id >= firstNewId ? <Chip selected label="New" /> : undefined}
             onPress={subject ? () => openSubject(subject, user) : undefined}
           />
         )}

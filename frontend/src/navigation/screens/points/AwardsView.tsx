@@ -15,7 +15,7 @@ import { haptics } from "../../../device/haptics";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { landingSeen } from "../../../store/landedSlice";
 import { selectLastEnded } from "../../../store/session/selectors";
-import { spacing } from "../../../theme";
+import { spacing, useTextScale } from "../../../theme";
 import { formatCount, formatSigned } from "../../../utils/format";
 import { effectOf, momentsOf } from "./awardEffect";
 import { AwardLine } from "./components/AwardLine";
@@ -23,6 +23,8 @@ import { LevelBar } from "./components/LevelBar";
 import { WeekDots } from "./components/WeekDots";
 import { useWaitingWorkouts } from "./useWaitingWorkouts";
 import { toAward } from "./wording";
+
+const GAIN_LINE_HEIGHT = 70;
 
 interface Props {
   eyebrow: string;
@@ -52,6 +54,8 @@ export function AwardsView({
     ? previews.find(({ sessionId }) => sessionId === lastEndedId)
     : undefined;
 
+  // The unit's own line height would clip the number inside it, which does not grow.
+  const lineHeight = GAIN_LINE_HEIGHT / useTextScale();
   const paid = awards.map(toAward);
   const lines = preview?.awards ?? paid;
   const gain = sumOfPoints(lines);
@@ -77,7 +81,7 @@ export function AwardsView({
       {metrics && <Metrics items={metrics} />}
       <View>
         {(gain > 0 || zeroReason) && (
-          <Text variant="listTitle" tone="secondary" style={styles.gain}>
+          <Text variant="listTitle" tone="secondary" style={{ lineHeight }}>
             <Text variant="hero60" tone={preview ? "tertiary" : "ink"}>
               {gain > 0 ? formatSigned(gain) : "0"}
             </Text>
@@ -148,6 +152,4 @@ function useTelling(
 
 const styles = StyleSheet.create({
   page: { paddingTop: spacing.section },
-  // The unit's own line height would clip the number inside it.
-  gain: { lineHeight: 70 },
 });

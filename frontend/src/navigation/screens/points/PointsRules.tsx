@@ -64,7 +64,7 @@ export function PointsRules(): ReactNode {
             key={title}
             title={title}
             detail={terms}
-            trailing={
+            value={
               points && <Text variant="metric">{formatSigned(points)}</Text>
             }
           />

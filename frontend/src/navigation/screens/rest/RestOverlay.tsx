@@ -12,7 +12,12 @@ import {
   selectRestStatus,
 } from "../../../store/rest/restStatusSlice";
 import { selectOpenSession } from "../../../store/session/selectors";
-import { contentWidth, spacing } from "../../../theme";
+import {
+  CONTENT_WIDTH,
+  spacing,
+  TextScaleLimit,
+  textScaleLimits,
+} from "../../../theme";
 import { navigationRef } from "../../navigationRef";
 import type { TabName } from "../../params";
 
@@ -38,7 +43,9 @@ export function RestBarAboveTabs({ tab }: { tab: TabName }): ReactNode {
   if (!isResting || tab === "Workout") return null;
   return (
     <View style={styles.slot}>
-      <RestBar />
+      <TextScaleLimit value={textScaleLimits.bar}>
+        <RestBar />
+      </TextScaleLimit>
     </View>
   );
 }
@@ -68,7 +75,7 @@ const styles = StyleSheet.create({
   slot: {
     alignSelf: "center",
     width: "100%",
-    maxWidth: contentWidth.regular,
+    maxWidth: CONTENT_WIDTH,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

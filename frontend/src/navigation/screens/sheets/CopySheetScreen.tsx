@@ -4,6 +4,7 @@ import {
   type ListedMember,
 } from "@gym-check/common";
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import {
   useCopySheetMutation,
   useListMemberSheetsQuery,
@@ -131,7 +132,7 @@ export function CopySheetScreen({
                 selected={withoutSheet}
                 onPress={() => setWithoutSheet(!withoutSheet)}
               />
-              <Row>
+              <Row wrap style={styles.choosers}>
                 {memberIds.length > 0 && (
                   <Button
                     variant="plain"
@@ -184,3 +185,7 @@ function MemberChoice({ member, isChosen, onPress }: ChoiceProps): ReactNode {
     </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  choosers: { flexShrink: 1 },
+});

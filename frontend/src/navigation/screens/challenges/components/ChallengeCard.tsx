@@ -1,7 +1,14 @@
 import type { MemberChallenge } from "@gym-check/common";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Icon, ProgressBar, Row, Surface, Text } from "../../../../components";
+import {
+  Icon,
+  ProgressBar,
+  Row,
+  SplitRow,
+  Surface,
+  Text,
+} from "../../../../components";
 import { spacing } from "../../../../theme";
 import { formatSigned, joinFacts } from "../../../../utils/format";
 import { describeTerms, STATE_NAMES } from "../wording";
@@ -14,18 +21,23 @@ export function ChallengeCard({
   const { title, progress, target, bonus, completed, state } = challenge;
   return (
     <Surface style={styles.card}>
-      <Row gap={6}>
-        <Text variant="listTitle" style={styles.title}>
-          {title}
-        </Text>
-        {completed && <Icon name="checkmark-circle" size={16} tone="live" />}
-        <Text variant="caption">
-          {joinFacts(
-            completed ? "Won" : `${progress} of ${target}`,
-            bonus > 0 && formatSigned(bonus),
-          )}
-        </Text>
-      </Row>
+      <SplitRow
+        end={
+          <Row gap={6}>
+            {completed && (
+              <Icon name="checkmark-circle" size={16} tone="live" />
+            )}
+            <Text variant="caption">
+              {joinFacts(
+                completed ? "Won" : `${progress} of ${target}`,
+                bonus > 0 && formatSigned(bonus),
+              )}
+            </Text>
+          </Row>
+        }
+      >
+        <Text variant="listTitle">{title}</Text>
+      </SplitRow>
       <ProgressBar label={title} fraction={progress / target} />
       <Text variant="caption">
         {joinFacts(
@@ -43,5 +55,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  title: { flex: 1 },
 });

@@ -8,7 +8,9 @@ import { Avatar, SectionLabel, Stack, Text } from "../../../../components";
 import { useRefetchOnFocus } from "../../../../hooks/useRefetchOnFocus";
 import { useSocketFrame } from "../../../../hooks/useSocketFrame";
 import { useAppDispatch } from "../../../../store/hooks";
-import { spacing, useColors } from "../../../../theme";
+import { spacing, useColors, useTextScale } from "../../../../theme";
+
+const TRAINEE_WIDTH = 68;
 
 export function TrainingNowStrip(): ReactElement {
   const dispatch = useAppDispatch();
@@ -56,8 +58,9 @@ export function TrainingNowStrip(): ReactElement {
 
 function Trainee({ name }: { name: string }): ReactElement {
   const colors = useColors();
+  const width = TRAINEE_WIDTH * useTextScale();
   return (
-    <View role="listitem" style={styles.trainee}>
+    <View role="listitem" style={[styles.trainee, { width }]}>
       <View>
         <Avatar name={name} size={44} />
         <View
@@ -76,7 +79,7 @@ function Trainee({ name }: { name: string }): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.xs },
-  trainee: { width: 68, alignItems: "center", gap: spacing.xs },
+  trainee: { alignItems: "center", gap: spacing.xs },
   dot: {
     position: "absolute",
     right: -1,

@@ -23,7 +23,7 @@ export function DoneSets({ sets, onOpenExercise }: Props): ReactNode {
         {done
           .filter((set) => set.exerciseIndex === exerciseIndex)
           .map(({ setIndex, weightKg, reps }) => (
-            <Row key={setIndex} accessible>
+            <Row key={setIndex} accessible wrap style={styles.set}>
               <Text variant="caption" style={styles.number}>
                 {`Set ${setIndex + 1}`}
               </Text>
@@ -45,5 +45,6 @@ export function DoneSets({ sets, onOpenExercise }: Props): ReactNode {
 const styles = StyleSheet.create({
   exercise: { alignItems: "flex-start", paddingTop: spacing.sm },
   words: { flex: 1 },
+  set: { rowGap: 0 },
   number: { minWidth: 44 },
 });

@@ -9,6 +9,8 @@ import { radii, spacing, useColors } from "../../../../theme";
 import { formatDay, formatMonth } from "../../../../utils/formatDate";
 
 const WEEKDAY_LETTERS = ["M", "T", "W", "T", "F", "S", "S"];
+/** Seven days share the width, whatever the text size. */
+const LARGEST_SCALE = 1.3;
 const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 
 interface Days {
@@ -34,7 +36,13 @@ export function MonthCalendar({
   return (
     <View>
       <Row>
-        <Text variant="metric" heading aria-live="polite" style={styles.fill}>
+        <Text
+          variant="metric"
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          heading
+          aria-live="polite"
+          style={styles.fill}
+        >
           {formatMonth(month, true)}
         </Text>
         <RoundButton
@@ -105,7 +113,7 @@ function Day({ date }: { date?: DateData }): ReactNode {
         <Text
           variant={isTrained ? "rowTitle" : "input"}
           tone={isSelected ? "onInk" : isTrained ? "ink" : "secondary"}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={LARGEST_SCALE}
         >
           {date.day}
         </Text>

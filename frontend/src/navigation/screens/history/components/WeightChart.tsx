@@ -11,6 +11,8 @@ import { CHART_HEIGHT, INSET, layOutChart } from "../chartLayout";
 
 /** Past this many, dots merge into a thick line. */
 const MOST_DOTS = 40;
+/** The axes have fixed room. The list below gives every figure at full size. */
+const LARGEST_LABEL_SCALE = 1.2;
 
 function describe({ day, weightKg }: BestWeight): string {
   return `${formatKg(weightKg)} on ${formatDate(day)}`;
@@ -65,7 +67,7 @@ export function WeightChart({ bests }: { bests: BestWeight[] }): ReactNode {
             key={weightKg}
             variant="caption"
             align="right"
-            allowFontScaling={false}
+            maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
             style={[styles.weight, { top: y }]}
           >
             {formatNumber(weightKg)}
@@ -76,7 +78,7 @@ export function WeightChart({ bests }: { bests: BestWeight[] }): ReactNode {
             <Text
               key={day}
               variant="caption"
-              allowFontScaling={false}
+              maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
               style={styles.date}
             >
               {formatDate(day)}

@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, Row, Stack, Tappable, Text } from "../../../../components";
 import { useToday } from "../../../../hooks/useToday";
-import { spacing } from "../../../../theme";
+import { spacing, useTextScale } from "../../../../theme";
 import {
   formatCount,
   formatNumber,
@@ -23,6 +23,7 @@ import { useWaitingWorkouts } from "../../points/useWaitingWorkouts";
 /** Beyond these, the line would take four rows and the total would leave a small phone. */
 const LONG_SENTENCE_CHARS = 40;
 const LONG_TOTAL = 10_000;
+const SENTENCE_WIDTH = 280;
 
 function keepLastWordsTogether(sentence: string): string {
   return sentence.replace(/ (\S{1,5})$/, "\u00A0$1");
@@ -45,10 +46,11 @@ export function PointsPanel({
       `${formatCount(workouts.length, "workout")} waiting to sync`,
     );
   const sentence = nearestGain(summary, today, waiting);
+  const maxWidth = SENTENCE_WIDTH * useTextScale();
   const { total } = summary;
   return (
     <>
-      <Stack gap={spacing.xs} style={styles.line}>
+      <Stack gap={spacing.xs} style={[styles.line, { maxWidth }]}>
         <Text variant="label" align="center">
           {formatDay(today)}
         </Text>
@@ -78,7 +80,9 @@ export function PointsPanel({
         {waitingNote && (
           <Row gap={6} style={styles.waiting}>
             <Icon name="cloud-upload-outline" size={16} tone="secondary" />
-            <Text variant="caption">{waitingNote}</Text>
+            <Text variant="caption" style={styles.note}>
+              {waitingNote}
+            </Text>
           </Row>
         )}
       </Tappable>
@@ -89,7 +93,8 @@ export function PointsPanel({
 }
 
 const styles = StyleSheet.create({
-  line: { alignSelf: "center", maxWidth: 280, marginTop: spacing.sm },
+  line: { alignSelf: "center", marginTop: spacing.sm },
   total: { alignItems: "center", marginBottom: spacing.sm },
+  note: { flexShrink: 1 },
   waiting: { marginTop: spacing.sm },
 });

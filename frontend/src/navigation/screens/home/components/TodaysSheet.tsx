@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Icon, ListRow, Row, Skeleton, Text } from "../../../../components";
+import { ListRow, Skeleton, Text } from "../../../../components";
 import { useRefetchOnFocus } from "../../../../hooks/useRefetchOnFocus";
 import { useTodaysSheets } from "../../../../hooks/useTodaysSheets";
 import { useAppDispatch, useAppSelector } from "../../../../store/hooks";
@@ -73,12 +73,7 @@ function SheetRow({
     <ListRow
       {...row}
       eyebrow={eyebrow}
-      trailing={
-        <Row>
-          <Text variant="micro">{verb}</Text>
-          <Icon name="chevron-forward" size={16} tone="secondary" />
-        </Row>
-      }
+      value={<Text variant="micro">{verb}</Text>}
     />
   );
 }

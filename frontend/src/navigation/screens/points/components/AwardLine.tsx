@@ -1,7 +1,7 @@
 import type { Award } from "@gym-check/common";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Divider, Row, Stack, Text } from "../../../../components";
+import { Divider, SplitRow, Text } from "../../../../components";
 import { useTimeZone } from "../../../../hooks/useTimeZone";
 import { spacing } from "../../../../theme";
 import { formatSigned, joinFacts } from "../../../../utils/format";
@@ -26,38 +26,36 @@ export function AwardLine({
   action,
 }: Props): ReactNode {
   const timeZone = useTimeZone();
+  const amount = (
+    <Text
+      variant="metric"
+      tone={waiting || award.voided ? "tertiary" : "ink"}
+      style={award.voided && styles.struck}
+    >
+      {formatSigned(award.amount)}
+    </Text>
+  );
   return (
     <View>
-      <Row gap={spacing.md}>
-        <Row accessible gap={spacing.md} style={styles.line}>
-          <Stack gap={2} style={styles.words}>
-            <Text variant="listTitle">{REASON_TITLES[award.reason]}</Text>
-            <Text variant="caption">
-              {joinFacts(describeAward(award, timeZone), fact)}
-            </Text>
-            {note ? (
-              <Text variant="caption" tone={award.voided ? "danger" : "ink"}>
-                {note}
-              </Text>
-            ) : null}
-          </Stack>
-          <Text
-            variant="metric"
-            tone={waiting || award.voided ? "tertiary" : "ink"}
-            style={award.voided && styles.struck}
-          >
-            {formatSigned(award.amount)}
+      <SplitRow end={action} style={styles.line}>
+        <SplitRow accessible end={amount}>
+          <Text variant="listTitle">{REASON_TITLES[award.reason]}</Text>
+          <Text variant="caption">
+            {joinFacts(describeAward(award, timeZone), fact)}
           </Text>
-        </Row>
-        {action}
-      </Row>
+          {note ? (
+            <Text variant="caption" tone={award.voided ? "danger" : "ink"}>
+              {note}
+            </Text>
+          ) : null}
+        </SplitRow>
+      </SplitRow>
       <Divider />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flex: 1, paddingVertical: spacing.md },
-  words: { flex: 1 },
+  line: { paddingVertical: spacing.md },
   struck: { textDecorationLine: "line-through" },
 });

@@ -12,6 +12,7 @@ import {
   SectionLabel,
   Surface,
   Text,
+  useShareOfRow,
 } from "../../../../components";
 import { radii, spacing } from "../../../../theme";
 import { formatOrdinal } from "../../../../utils/format";
@@ -24,6 +25,7 @@ interface Props {
 }
 
 export function MedalTiles({ page, medals }: Props): ReactNode {
+  const share = useShareOfRow();
   if (medals.length === 0 && !page.medalsPending) return null;
   const month = formatMonth(addMonths(page.month, -1));
   return (
@@ -35,7 +37,7 @@ export function MedalTiles({ page, medals }: Props): ReactNode {
           message={`Medals are being counted. ${month} closes at ${MONTH_CLOSE_TIME} today.`}
         />
       ) : (
-        <Row style={styles.tiles}>
+        <Row wrap style={styles.tiles}>
           {medals.map(({ rank, name }) => (
             <Surface
               key={rank}
@@ -43,7 +45,7 @@ export function MedalTiles({ page, medals }: Props): ReactNode {
               role="group"
               aria-label={`${formatOrdinal(rank)} in ${month}: ${name}`}
               radius={radii.tile}
-              style={styles.tile}
+              style={[styles.tile, share]}
             >
               <Icon name="medal" size={24} tone="gold" />
               <Text variant="micro">{formatOrdinal(rank)}</Text>
@@ -61,7 +63,6 @@ export function MedalTiles({ page, medals }: Props): ReactNode {
 const styles = StyleSheet.create({
   tiles: { alignItems: "stretch" },
   tile: {
-    flex: 1,
     alignItems: "center",
     paddingHorizontal: spacing.xs,
     paddingVertical: 10,

@@ -43,13 +43,12 @@ export function MonthHeading({ chosen, page, onChoose }: Props): ReactNode {
             disabled={!page || month <= page.firstMonth}
             onPress={() => step(-1)}
           />
-          {month < current && (
-            <RoundButton
-              icon="chevron-forward"
-              label="Later month"
-              onPress={() => step(1)}
-            />
-          )}
+          <RoundButton
+            icon="chevron-forward"
+            label="Later month"
+            disabled={month >= current}
+            onPress={() => step(1)}
+          />
         </>
       }
     />

@@ -1,8 +1,8 @@
 import type { RankingRow } from "@gym-check/common";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Avatar, Surface, Text } from "../../../../components";
-import { spacing, useColors } from "../../../../theme";
+import { StyleSheet } from "react-native";
+import { Avatar, SplitRow, Surface, Text } from "../../../../components";
+import { spacing, useColors, useHasLargeText } from "../../../../theme";
 import {
   formatCount,
   formatNumber,
@@ -32,6 +32,7 @@ function describePlace({ position, name, points, note }: Props): string {
 export function RankingLine(place: Props): ReactNode {
   const { position, name, points, note, look } = place;
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const pinned = look === "pinned";
   const tone = pinned ? "onInk" : "ink";
   const quietTone = pinned ? "onInk" : "secondary";
@@ -49,20 +50,20 @@ export function RankingLine(place: Props): ReactNode {
       <Text variant="caption" tone={quietTone} style={styles.position}>
         {position ? formatNumber(position) : "–"}
       </Text>
-      <Avatar name={name} inverted={pinned} />
-      <View style={styles.words}>
-        <Text
-          variant="listTitle"
-          tone={tone}
-          numberOfLines={pinned ? undefined : 2}
-        >
+      {!hasLargeText && <Avatar name={name} inverted={pinned} />}
+      <SplitRow
+        style={styles.words}
+        end={
+          <Text variant="metric" tone={tone}>
+            {formatNumber(points)}
+          </Text>
+        }
+      >
+        <Text variant="listTitle" tone={tone}>
           {pinned ? joinFacts(name, note) : name}
         </Text>
         {note && !pinned ? <Text variant="caption">{note}</Text> : null}
-      </View>
-      <Text variant="metric" tone={tone}>
-        {formatNumber(points)}
-      </Text>
+      </SplitRow>
     </Surface>
   );
 }

@@ -8,6 +8,7 @@ import {
   Surface,
   Tappable,
   Text,
+  useShareOfRow,
   type Action,
   type IconName,
 } from "../../../../components";
@@ -18,7 +19,7 @@ export function Shortcuts(): ReactNode {
   const { navigate } = useNavigation();
   const unread = useUnreadMessageCount();
   return (
-    <Row style={styles.row}>
+    <Row wrap style={styles.row}>
       <Tile
         icon="qr-code-outline"
         label="Check-in code"
@@ -43,8 +44,13 @@ function Tile({
   label,
   onPress,
 }: Action & { icon: IconName }): ReactNode {
+  const share = useShareOfRow();
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.target}>
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.target, share]}
+    >
       <Surface radius={radii.tile} style={styles.tile}>
         <Icon name={icon} size={24} />
         <Text variant="caption" tone="ink" align="center">
@@ -57,7 +63,7 @@ function Tile({
 
 const styles = StyleSheet.create({
   row: { alignItems: "stretch" },
-  target: { flex: 1, borderRadius: radii.tile },
+  target: { borderRadius: radii.tile },
   tile: {
     flexGrow: 1,
     alignItems: "center",

@@ -1,12 +1,6 @@
 import type { ReactNode } from "react";
-import {
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  View,
-  type ViewProps,
-} from "react-native";
-import { Text } from "../../../../components";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { Text, TextInput, type TextInputProps } from "../../../../components";
 import { TAP_SIZE, type Tone, typeScale, useColors } from "../../../../theme";
 
 const PLACEHOLDER = "0";
@@ -19,6 +13,8 @@ interface Props extends Omit<TextInputProps, "style"> {
   tone: Tone;
   /** Given for the current set, whose numbers are oversized. */
   heroSize?: number;
+  /** How far the other sets' numbers may grow with the reader's text size. */
+  largestScale: number;
   style?: ViewProps["style"];
 }
 
@@ -30,6 +26,7 @@ export function NumberInput({
   unit,
   tone,
   heroSize,
+  largestScale,
   style,
   ...input
 }: Props): ReactNode {
@@ -38,7 +35,7 @@ export function NumberInput({
   const { lineHeight: _, ...face } = typeScale[heroSize ? "hero60" : "metric"];
   const figures = [face, heroSize !== undefined && { fontSize: heroSize }];
   const minHeight = Math.max(TAP_SIZE, (heroSize ?? 0) * HEIGHT_EM);
-  const maxFontSizeMultiplier = heroSize ? 1 : 1.6;
+  const maxFontSizeMultiplier = heroSize ? 1 : largestScale;
   return (
     <View style={[styles.field, { minHeight }, style]}>
       <View aria-hidden style={styles.line}>
@@ -63,7 +60,6 @@ export function NumberInput({
         autoComplete="off"
         returnKeyType="done"
         placeholder={PLACEHOLDER}
-        placeholderTextColor={colors.tertiary}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[figures, styles.input, { color: colors[tone] }]}
       />

@@ -21,7 +21,7 @@ import { NumberInput } from "./NumberInput";
 const HERO_SIZE = 60;
 const DIGIT_WIDTH_EM = 0.62;
 /** Gutters, padding, both units and the Done button: what the two numbers cannot use. */
-const BESIDE_THE_NUMBERS = 204;
+const BESIDE_THE_NUMBERS = 210;
 
 /** As large as fits, so that "162.5" and "12" stay on one line of a small phone. */
 function heroSizeFor(set: SetDraft, windowWidth: number): number {
@@ -30,6 +30,10 @@ function heroSizeFor(set: SetDraft, windowWidth: number): number {
     (windowWidth - BESIDE_THE_NUMBERS) / (digits * DIGIT_WIDTH_EM);
   return Math.min(HERO_SIZE, Math.floor(fitting));
 }
+
+/** What the other rows keep for the set's number and Done, and what "162.5 kg" and "12 reps" need. */
+const BESIDE_THE_COLUMNS = 152;
+const COLUMNS_WIDTH = 160;
 
 interface Props extends SetPosition {
   setCount: number;
@@ -59,6 +63,7 @@ export function SetRow({ setCount, reveal, ...position }: Props): ReactNode {
   const tone = isCurrent || set.done ? "ink" : "secondary";
   const field = {
     heroSize: isCurrent ? heroSizeFor(set, width) : undefined,
+    largestScale: Math.max(1, (width - BESIDE_THE_COLUMNS) / COLUMNS_WIDTH),
     onFocus: () => reveal(view.current),
   };
 
@@ -98,7 +103,7 @@ export function SetRow({ setCount, reveal, ...position }: Props): ReactNode {
             unit="kg"
             value={set.weightText}
             tone={parseWeightKg(set.weightText).problem ? "danger" : tone}
-            style={!isCurrent && styles.column}
+            style={!isCurrent && styles.weightColumn}
             onChangeText={(text) =>
               dispatch(setEdited({ set: position, field: "weight", text }))
             }
@@ -166,6 +171,7 @@ const styles = StyleSheet.create({
   currentCard: { paddingVertical: 14, gap: spacing.xs },
   number: { minWidth: 22 },
   column: { flex: 1 },
+  weightColumn: { flex: 1.3 },
   toggle: {
     alignItems: "center",
     justifyContent: "center",
