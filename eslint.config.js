@@ -62,7 +62,11 @@ export default defineConfig(
     },
   },
   {
-    files: ["backend/reception/**", "frontend/public/**"],
+    files: [
+      "backend/reception/**",
+      "bench/everyScreen/stopwatch.js",
+      "frontend/public/**",
+    ],
     languageOptions: {
       globals: { ...globals.browser, ...globals.serviceworker },
     },

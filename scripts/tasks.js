@@ -56,6 +56,9 @@ export const tasks = {
   "bench:app": (args) =>
     testApp(["--runInBand", "--testMatch=**/bench/*.bench.ts", ...args]),
   bench: (args) => node("bench/main.ts", ...args),
+  "bench:screens": afterBuildingWeb((args) =>
+    node("bench/main.ts", "--only", "everyScreen", ...args),
+  ),
   screenshots: afterBuildingWeb(() => node("scripts/screenshots.ts")),
 
   format: () => run("prettier", ["--write", "--log-level=warn", "."]),

@@ -1,12 +1,14 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
+import type { Page } from "@playwright/test";
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: "en-GB" };
 
 function findChromium() {
   const found =
     process.env.CHROMIUM ??
-    process.env.PATH.split(delimiter)
+    (process.env.PATH ?? "")
+      .split(delimiter)
       .flatMap((dir) =>
         ["chromium", "chromium-browser", "google-chrome"].map((name) =>
           join(dir, name),
@@ -18,7 +20,7 @@ function findChromium() {
 }
 
 /** The system's Chromium, with a fake camera and microphone. A test still has to grant their permissions. */
-export function browserOptions(extraArgs = []) {
+export function browserOptions(extraArgs: string[] = []) {
   return {
     executablePath: findChromium(),
     args: [
@@ -30,7 +32,11 @@ export function browserOptions(extraArgs = []) {
 }
 
 /** Signs in through the screen, and waits until it has gone. */
-export async function signIn(page, origin, { email, password }) {
+export async function signIn(
+  page: Page,
+  origin: string,
+  { email, password }: { email: string; password: string },
+) {
   await page.goto(`${origin}/app/`);
   await page.getByLabel("E-mail", { exact: true }).fill(email);
   await page
