@@ -2,10 +2,12 @@ import type Sqlite from "better-sqlite3";
 import {
   SqliteAdapter,
   SqliteDialect,
+  SqliteQueryCompiler,
   type CompiledQuery,
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type LimitNode,
   type QueryResult,
 } from "kysely";
 import { createQueries, toRow, type Queries } from "./engine.ts";
@@ -33,6 +35,14 @@ export function cacheStatements(file: Sqlite.Database): Prepare {
 class UnlockedAdapter extends SqliteAdapter {
   override get supportsMultipleConnections(): boolean {
     return true;
+  }
+}
+
+// SQLite plans with the value of a bare `limit ?`, and so compiles the statement again at every run.
+class StableLimitCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    this.append("limit +");
+    this.visitNode(node.limit);
   }
 }
 
@@ -74,7 +84,7 @@ function sqliteDialect(
   return {
     createDriver: () => driver,
     createAdapter: () => new UnlockedAdapter(),
-    createQueryCompiler: () => standard.createQueryCompiler(),
+    createQueryCompiler: () => new StableLimitCompiler(),
     createIntrospector: (db) => standard.createIntrospector(db),
   };
 }

@@ -1,5 +1,5 @@
 import type { Exercise, Sheet } from "@gym-check/common";
-import type { Selectable } from "kysely";
+import { sql, type Selectable } from "kysely";
 import type { Queries } from "../db/database.ts";
 import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
@@ -20,7 +20,7 @@ const selectActiveSheets = precompiled((db, args: { accountId: string }) =>
     .selectFrom("sheet")
     .selectAll()
     .where("accountId", "=", args.accountId)
-    .where("active", "=", 1)
+    .where("active", "=", sql.lit(1))
     .orderBy("position")
     .orderBy("createdAt"),
 );
