@@ -10,6 +10,7 @@ type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
 
 /** The column definitions that differ between the engines. */
 export interface EngineColumns {
+  engine: Engine["name"];
   bytes: "blob" | "bytea";
   /** A rising integer primary key that is never reused: `addColumn("id", sequenceType, sequence)`. */
   sequenceType: "integer" | "bigserial";
@@ -20,11 +21,13 @@ export type Migration = (db: Queries, columns: EngineColumns) => Promise<void>;
 
 export const engineColumns: Record<Engine["name"], EngineColumns> = {
   sqlite: {
+    engine: "sqlite",
     bytes: "blob",
     sequenceType: "integer",
     sequence: (column) => column.primaryKey().autoIncrement(),
   },
   postgres: {
+    engine: "postgres",
     bytes: "bytea",
     sequenceType: "bigserial",
     sequence: (column) => column.primaryKey(),

@@ -1,11 +1,13 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import Sqlite from "better-sqlite3";
+import { backgroundCheckpoints } from "./checkpoints.ts";
 import type { Engine, Writer } from "./engine.ts";
 import { cacheStatements, sqliteQueries } from "./sqliteDialect.ts";
 
 /** Rebuilding a larger file would stall check-ins, so it waits for the night. */
 const REBUILD_AT_ONCE_BYTES = 32 * 1024 * 1024;
 const CHECKPOINT_TRIES = 5;
+const MAX_IDLE_LOG_BYTES = 64 * 1024 * 1024;
 
 export function openSqlite(path: string, journal = "WAL"): Engine {
   const file = new Sqlite(path);
@@ -14,6 +16,8 @@ export function openSqlite(path: string, journal = "WAL"): Engine {
   file.pragma("secure_delete = ON");
   // Each write's savepoint keeps copies of pages, which would otherwise spill to a temporary file.
   file.pragma("temp_store = MEMORY");
+  // A migration or a restore would otherwise leave a log as large as the gym.
+  file.pragma(`journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);
   const prepare = cacheStatements(file);
   const run = (statement: string): unknown => prepare(statement).run();
   const setting = (name: string): number =>
@@ -33,6 +37,8 @@ export function openSqlite(path: string, journal = "WAL"): Engine {
     }
   }
 
+  const checkpoints = backgroundCheckpoints(file, hold);
+
   const writer: Writer = {
     queries: sqliteQueries(file, prepare, () => undefined),
     run,
@@ -45,6 +51,7 @@ export function openSqlite(path: string, journal = "WAL"): Engine {
       try {
         const result = await work();
         run("commit");
+        checkpoints.afterCommit();
         return result;
       } catch (error) {
         // SQLite has already rolled back after some errors, such as a full disk.
@@ -57,6 +64,7 @@ export function openSqlite(path: string, journal = "WAL"): Engine {
   async function emptyLog(): Promise<void> {
     // A checkpoint reports a reader in another process as busy instead of throwing.
     for (let tries = 0; tries < CHECKPOINT_TRIES; tries += 1) {
+      await checkpoints.idle();
       if ((await hold(() => setting("wal_checkpoint(TRUNCATE)"))) === 0) return;
       await sleep(100);
     }
@@ -66,7 +74,13 @@ export function openSqlite(path: string, journal = "WAL"): Engine {
   async function compact(): Promise<void> {
     await hold(() => {
       if (setting("user_version") === 0) return;
-      file.exec("vacuum");
+      // The rebuild's copy of the whole gym is temporary data too, and must not be held in memory.
+      file.pragma("temp_store = FILE");
+      try {
+        file.exec("vacuum");
+      } finally {
+        file.pragma("temp_store = MEMORY");
+      }
       file.pragma("user_version = 0");
     });
     await emptyLog();
@@ -86,6 +100,9 @@ export function openSqlite(path: string, journal = "WAL"): Engine {
       await (sizeBytes <= REBUILD_AT_ONCE_BYTES ? compact() : emptyLog());
     },
     compact,
-    close: () => hold(() => void file.close()),
+    async close() {
+      await checkpoints.idle();
+      await hold(() => file.close());
+    },
   };
 }

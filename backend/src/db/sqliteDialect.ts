@@ -99,14 +99,14 @@ function direct(
 ): (parameters: unknown[]) => unknown[] {
   if (!statement.reader) {
     return (parameters) => {
-      statement.run(parameters);
+      statement.run(...parameters);
       return [];
     };
   }
   const keys = statement.columns().map((column) => camelCase(column.name));
   statement.raw();
   return (parameters) =>
-    (statement.all(parameters) as unknown[][]).map((values) =>
+    (statement.all(...parameters) as unknown[][]).map((values) =>
       toRow(keys, values),
     );
 }

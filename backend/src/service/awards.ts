@@ -14,8 +14,8 @@ import { toFlag } from "../db/columns.ts";
 import type { Transaction } from "../db/database.ts";
 import { findChallengesDuring } from "../repository/challenges.ts";
 import {
+  findActivityLines,
   findEventLines,
-  findLines,
   insertEntry,
   type EntryRow,
 } from "../repository/entries.ts";
@@ -104,9 +104,10 @@ export async function payAction(
   const ledger =
     action.reason === "event"
       ? await findEventLines(tx, accountId, action.sourceId)
-      : await findLines(
+      : await findActivityLines(
           tx,
           accountId,
+          action.reason,
           rangeCovering(action.day, goalsOf(action, challenges)),
         );
   return recordAwards(tx, accountId, awardsFor(action, ledger, challenges));

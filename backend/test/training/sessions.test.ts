@@ -19,6 +19,19 @@ describe("finishing", () => {
     expect(await history()).toMatchObject([{ id, sets: [aSet()] }]);
   });
 
+  test("keeps every set of the largest workout", async () => {
+    const { finish, history } = await openTrainingGym();
+    const sets = Array.from({ length: 800 }, (_, index) =>
+      aSet({
+        exerciseIndex: Math.floor(index / 20),
+        setIndex: index % 20,
+        weightKg: index / 2,
+      }),
+    );
+    await finish({ sets });
+    expect((await history())[0].sets).toEqual(sets);
+  });
+
   test("nothing that arrives later changes an ended workout", async () => {
     const { ana, start, finish, abandon, history } = await openTrainingGym();
     const id = randomUUID();

@@ -69,3 +69,12 @@ export function sheetAfter(
   const index = orderedIds.findIndex((id) => id === lastFinishedId);
   return orderedIds[(index + 1) % orderedIds.length] ?? null;
 }
+
+/**
+ * Turns a random UUID into one that sorts by time (version 7 of RFC 9562). The server then
+ * stores a day's workouts side by side in its indexes, which makes a finish much cheaper.
+ */
+export function timeOrderedId(atMs: number, randomUuid: string): string {
+  const time = Math.max(0, Math.floor(atMs)).toString(16).padStart(12, "0");
+  return `${time.slice(0, 8)}-${time.slice(8, 12)}-7${randomUuid.slice(15)}`;
+}

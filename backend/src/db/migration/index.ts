@@ -5,6 +5,7 @@ import { training } from "./003_training.ts";
 import { staff } from "./004_staff.ts";
 import { community } from "./005_community.ts";
 import { chat } from "./006_chat.ts";
+import { checkInsByDay } from "./007_checkInsByDay.ts";
 import { reads } from "./008_reads.ts";
 
 /** Forward only, in this order. A released migration never changes. */
@@ -15,5 +16,6 @@ export const migrations: Record<string, Migration> = {
   "004_staff": staff,
   "005_community": community,
   "006_chat": chat,
+  "007_checkInsByDay": checkInsByDay,
   "008_reads": reads,
 };

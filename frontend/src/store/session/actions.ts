@@ -5,6 +5,7 @@ import {
   type SetLog,
   type SetPosition,
   type Sheet,
+  timeOrderedId,
 } from "@gym-check/common";
 import { randomUUID } from "expo-crypto";
 import { gymApi } from "../../api/gymApi";
@@ -46,12 +47,13 @@ export function startWorkout(
 ): AppThunk {
   return (dispatch, getState) => {
     if (selectOpenSession(getState())) return;
+    const startedAtMs = serverNowMs(getState());
     dispatch(
       sessionStarted({
-        sessionId: randomUUID(),
+        sessionId: timeOrderedId(startedAtMs, randomUUID()),
         sheet,
         lastSets,
-        startedAtMs: serverNowMs(getState()),
+        startedAtMs,
       }),
     );
   };
