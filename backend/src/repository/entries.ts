@@ -131,15 +131,13 @@ export async function findEventLines(
 export function findEntriesOf(
   db: Queries,
   accountIds: string[],
-  range?: DayRange,
 ): Promise<EntryRow[]> {
-  let query = db
+  return db
     .selectFrom("pointEntry")
     .selectAll()
-    .where("accountId", "in", accountIds);
-  if (range)
-    query = query.where("day", ">=", range.from).where("day", "<=", range.to);
-  return query.orderBy("id").execute();
+    .where("accountId", "in", accountIds)
+    .orderBy("id")
+    .execute();
 }
 
 const selectRanked = precompiled((db, args: DayRange & { accountId: string }) =>

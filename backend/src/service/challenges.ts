@@ -28,9 +28,8 @@ import {
 import {
   countChallengeWinners,
   findChallengeBonuses,
-  findEntriesOf,
+  findLines,
   relabelChallengeBonuses,
-  toLine,
 } from "../repository/entries.ts";
 import { readGym } from "../repository/gym.ts";
 import {
@@ -110,17 +109,9 @@ async function payEarlierActivity(
   const goal = challengeGoal(challenge);
   const owed: { accountId: string; awards: Award[]; stepId: number }[] = [];
   for await (const batch of accountIdBatches(tx, ACCOUNTS_PER_BATCH)) {
-    const owners = await findLedgerOwners(tx, batch);
-    const ids = owners
-      .filter((owner) => owner.status !== "deleted")
-      .map((owner) => owner.id);
-    if (ids.length === 0) continue;
-    const ledgers = Map.groupBy(
-      await findEntriesOf(tx, ids, goal),
-      (row) => row.accountId,
-    );
-    for (const [accountId, rows] of ledgers) {
-      const ledger = rows.map(toLine);
+    for (const { id: accountId, status } of await findLedgerOwners(tx, batch)) {
+      if (status === "deleted") continue;
+      const ledger = await findLines(tx, accountId, goal);
       const step = stepsToward(goal, ledger)[goal.target - 1];
       if (step)
         owed.push({
