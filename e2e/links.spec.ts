@@ -28,6 +28,31 @@ test("a link opened while signed out is followed after sign-in, and not for the 
   await expect(button(desk, "Add member")).toBeVisible();
 });
 
+test("a link opened with a token that has ended is followed after sign-in, and only then", async ({
+  gym,
+  openApp,
+}) => {
+  const path = `staff/members/${(await gym.addMember("Ana")).id}`;
+  const ivo = await gym.addInstructor();
+  const desk = await openApp(ivo);
+  async function endTokens() {
+    for (const status of ["deactivated", "active"])
+      await gym.admin.call("updateMember", { params: ivo, body: { status } });
+  }
+  await desk.goto("about:blank");
+  await endTokens();
+
+  await desk.goto(path);
+  await expect(desk.getByText("You were signed out")).toBeVisible();
+  await signInHere(desk, ivo);
+  await expect(button(desk, "New sheet")).toBeVisible();
+  await expect(desk).toHaveURL(path);
+
+  await endTokens();
+  await signInHere(desk, gym.admin);
+  await expect(button(desk, "Add member")).toBeVisible();
+});
+
 test("a member who signs in from a staff link lands on Home", async ({
   gym,
   openApp,

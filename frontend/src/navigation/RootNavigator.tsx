@@ -28,7 +28,7 @@ export function RootNavigator(): ReactElement {
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      {...awaitedLink}
+      initialState={awaitedLink}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {screens.map(({ name, component, title }) => (
