@@ -14,6 +14,7 @@ function watchAlerts(permission) {
       return (this.permission = "granted");
     }
     constructor(title, { body }) {
+      if (window.isPhoneBrowser) throw new TypeError("Illegal constructor");
       seen.notifications.push({ title, body });
     }
     close() {}
@@ -107,6 +108,55 @@ test("in a hidden tab it chimes and notifies, once that is allowed, and stays qu
   await expect(button(page, "Close")).toBeVisible();
   expect(await seen(page)).toEqual(once);
 });
+
+/** Runs in the worker. A script's event may neither extend its life nor raise a window, so those are recorded. */
+async function tapNotification() {
+  const raised = [];
+  WindowClient.prototype.focus = async () => void raised.push("focus");
+  self.clients.openWindow = async (url) =>
+    void raised.push(new URL(url).pathname);
+  const [notification] = await self.registration.getNotifications();
+  const event = new NotificationEvent("notificationclick", { notification });
+  const handled = new Promise((resolve) => (event.waitUntil = resolve));
+  self.dispatchEvent(event);
+  await handled;
+  return raised;
+}
+
+for (const [tab, raised] of [
+  ["open", "focus"],
+  ["closed", "/app/workout"],
+]) {
+  test(`a tap on the service worker's notification leads to the workout, with the tab ${tab}`, async ({
+    gym,
+    openApp,
+  }) => {
+    const page = await startResting(
+      { gym, openApp },
+      { permissions: ["notifications"] },
+    );
+    await page.evaluate(async () => {
+      window.isPhoneBrowser = true;
+      await navigator.serviceWorker.ready;
+    });
+    const [worker] = page.context().serviceWorkers();
+    const shown = () =>
+      worker.evaluate(async () =>
+        (await self.registration.getNotifications()).map(({ title }) => title),
+      );
+    await page.keyboard.press("Escape");
+    await page.getByRole("tab", { name: "Home" }).click();
+    await setVisibility(page, "hidden");
+    await page.clock.fastForward("05:02");
+    await expect.poll(shown).toEqual(["Rest over"]);
+    if (tab === "closed") await page.goto("about:blank");
+
+    expect(await worker.evaluate(tapNotification)).toEqual([raised]);
+
+    await expect.poll(shown).toEqual([]);
+    if (tab === "open") await expect(page).toHaveURL("workout");
+  });
+}
 
 test("on a small screen the bar covers none of the next set's controls", async ({
   gym,

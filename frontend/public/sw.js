@@ -77,14 +77,16 @@ self.addEventListener("fetch", (event) => {
   event.waitUntil(storeCurrentVersion().catch(() => undefined));
 });
 
+async function openTappedAlert(id) {
+  const tabs = await self.clients.matchAll({ type: "window" });
+  if (tabs.length === 0) return self.clients.openWindow(`${PAGE_URL}workout`);
+  // Only one of them holds the workout, and the others ignore this.
+  for (const tab of tabs) tab.postMessage({ tappedAlertId: id });
+  return tabs[0].focus();
+}
+
 // Browsers on phones show the rest alert through this worker, and leave its tap to it too.
 self.addEventListener("notificationclick", (event) => {
   event.notification.close();
-  event.waitUntil(
-    self.clients
-      .matchAll({ type: "window" })
-      .then(([tab]) =>
-        tab ? tab.focus() : self.clients.openWindow(`${PAGE_URL}workout`),
-      ),
-  );
+  event.waitUntil(openTappedAlert(event.notification.tag));
 });

@@ -7,6 +7,13 @@ const timers = new Map<string, ReturnType<typeof setTimeout>>();
 const shown = new Map<string, Notification>();
 let currentListener: AlertListener | undefined;
 
+if ("serviceWorker" in navigator) {
+  navigator.serviceWorker.onmessage = ({
+    data,
+  }: MessageEvent<{ tappedAlertId: string }>) =>
+    currentListener?.onTapped(data.tappedAlertId, false);
+}
+
 function permission(): NotificationPermission {
   return "Notification" in window ? Notification.permission : "denied";
 }
