@@ -33,6 +33,7 @@ test("a member's workout and queue move between tabs, and no set is lost", async
   await button(second, "Skip").click();
   await second.reload();
   await button(second, "Finish Workout").click();
+  await button(second, "Finish anyway").click();
   await expect(second.getByText("+20 points waiting")).toBeVisible();
 
   await button(first, "Use here").click();

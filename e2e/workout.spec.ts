@@ -26,6 +26,7 @@ test("Acceptance check 5: offline, three sets, a reload and a finish earn 20 poi
   await page.reload();
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(3);
   await page.getByRole("button", { name: "Finish Workout" }).click();
+  await page.getByRole("button", { name: "Finish anyway" }).click();
   await expect(page.getByText("+20 points waiting")).toBeVisible();
 
   expect(missingFiles).toEqual([]);

@@ -31,10 +31,11 @@ const stops = [
     name: "refused-weight",
     open: (page) => page.getByLabel("Set 3 weight in kg").fill("162,3"),
   },
+  { name: "sets-left", open: (page) => press(page, "Finish Workout") },
   {
     name: "finished",
     async open(page) {
-      await press(page, "Finish Workout");
+      await press(page, "Finish anyway");
       await page.getByText(/^\+\d+ points$/).waitFor();
     },
   },

@@ -4,7 +4,12 @@ import { layOutChart } from "../../src/navigation/screens/history/chartLayout";
 import { sees, tap } from "../support/actions";
 import { openApp } from "../support/app";
 import { network } from "../support/phone/network";
-import { markDone, openTrainingGym, openWorkoutTab } from "../workout/support";
+import {
+  finishEarly,
+  markDone,
+  openTrainingGym,
+  openWorkoutTab,
+} from "../workout/support";
 
 async function openGymWithHistory() {
   const training = await openTrainingGym();
@@ -54,7 +59,7 @@ test("a workout that has not synced is listed once, and marked", async () => {
   network.intercept = ({ method }, forward) =>
     method === "PUT" ? Promise.reject(new Error("Dropped")) : forward();
   await markDone(1);
-  await tap("Finish Workout");
+  await finishEarly();
   await navigate("History");
   await sees("Not synced");
   await waitFor(() => expect(network.sent("GET", "/sessions")).not.toEqual([]));

@@ -6,8 +6,11 @@ export const isAndroid = Platform.OS === "android";
 
 const isRest = (id) => id.includes(":rest:");
 
+/** A request without text cannot ring. */
 export const armedRests = () =>
-  notifications.armed().filter(({ id }) => isRest(id));
+  notifications
+    .armed()
+    .filter(({ id, request }) => isRest(id) && request.content.title);
 export const restsInTray = () => [...notifications.tray.keys()].filter(isRest);
 export const inAppAlerts = () =>
   hardware.haptics.filter(({ kind }) => kind === "warning");

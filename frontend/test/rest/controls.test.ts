@@ -16,6 +16,7 @@ import {
   expectShown,
   inAppAlerts,
   lock,
+  finishEarly,
   markDone,
   openTab,
   press,
@@ -107,7 +108,7 @@ describe("the alert is withdrawn, even with its scheduling call in flight, by", 
   const endings = {
     Skip: () => press("Skip rest"),
     "undoing the set": () => markDone(1),
-    Finish: () => press("Finish Workout"),
+    Finish: finishEarly,
     async discard() {
       await press("Discard workout");
       await press("Discard");
@@ -145,7 +146,7 @@ test("Finish at 30 s leaves nothing pending, and a finished workout starts no ti
   await markDone(1);
   await closeSheet();
   await wait(30);
-  await press("Finish Workout");
+  await finishEarly();
   await act(() => store.dispatch(toggleSet({ exerciseIndex: 0, setIndex: 1 })));
   await wait(1);
   expect(notifications.armed()).toEqual([]);
@@ -237,6 +238,30 @@ describe("with the app on screen", () => {
     await unlock();
     await wait(10);
     expect(inAppAlerts().length + notifications.rung.length).toBe(1);
+  });
+
+  test("a late alert that will not cancel does not ring after the chime", async () => {
+    await beginWorkout({ restSec: 15 });
+    await markDone(1);
+    notifications.holdsAlarmsBack = true;
+    system.misbehave = (call) => ({ fails: call === "cancel" });
+    await wait(17);
+    await lock();
+    notifications.holdsAlarmsBack = false;
+    await wait(10);
+    expect([inAppAlerts().length, notifications.rung]).toEqual([1, []]);
+  });
+
+  test("an alert that will not cancel is silenced, and only the moved deadline rings", async () => {
+    await beginWorkout({ restSec: 15 });
+    const doneAtMs = await markDone(1);
+    system.misbehave = (call) => ({ fails: call === "cancel" });
+    await press("+15 s");
+    await lock();
+    await wait(40);
+    expect(notifications.rung.map(({ atMs }) => atMs)).toEqual([
+      doneAtMs + 30_750,
+    ]);
   });
 
   test("during a voice recording there is a haptic only, and afterwards the chime ducks again", async () => {

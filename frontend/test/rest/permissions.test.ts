@@ -14,6 +14,7 @@ import {
   isAndroid,
   kill,
   lock,
+  finishEarly,
   markDone,
   onAndroid,
   onIos,
@@ -175,10 +176,11 @@ describe("a warning with its fix", () => {
     expectOneAlertAt(doneAtMs + 90_000);
   });
 
-  test("a moved deadline is not armed beside an old one that will not cancel", async () => {
+  test("a moved deadline is not armed beside an old one that can be neither cancelled nor replaced", async () => {
     await beginWorkout();
     const doneAtMs = await markDone(1);
-    system.misbehave = (call) => ({ fails: call === "cancel" });
+    let calls = 0;
+    system.misbehave = () => ({ fails: calls++ < 2 });
     await press("+15 s");
     expectWarning(/did not accept the alert/);
     expect(armedRests()).toHaveLength(1);
@@ -259,7 +261,7 @@ describe("Rest settings", () => {
     await openTab("Workout");
     await markDone(1);
     await closeSheet();
-    await press("Finish Workout");
+    await finishEarly();
     expect(hardware.keepAwakeTags.size).toBe(0);
   });
 

@@ -49,6 +49,11 @@ export async function closeSheet(withButton = "Dismiss") {
   await wait(SHEET_SLIDE_MS / 1000);
 }
 
+export async function finishEarly() {
+  await press("Finish Workout");
+  await press("Finish anyway");
+}
+
 export async function openTab(name) {
   await fireEvent.press(await eventually(() => screen.getByLabelText(name)));
   await wait(0);

@@ -50,3 +50,8 @@ export async function markDone(number) {
 
 export const weightField = (number) =>
   screen.getByLabelText(`Set ${number} weight in kg`);
+
+export async function finishEarly() {
+  await tap("Finish Workout");
+  await tap("Finish anyway");
+}

@@ -6,10 +6,12 @@ import { location } from "../support/phone/location";
 import { network } from "../support/phone/network";
 import {
   addSheet,
+  finishEarly,
   markDone,
   NOW,
   openTrainingGym,
   openWorkoutTab,
+  SQUAT,
   weightField,
 } from "./support";
 
@@ -33,7 +35,7 @@ test("Acceptance check 5: three sets logged and finished offline earn 20 points 
   await second.kill();
 
   await openWorkoutTab();
-  await tap("Finish Workout");
+  await finishEarly();
   await sees(/Saved on this phone/);
   expect(await history()).toEqual([]);
 
@@ -67,7 +69,7 @@ test("a weight off the step is refused with the reason, at Done and at Finish", 
     expect((await history()).map(doneWeights)).toEqual([[62.5]]),
   );
   await fill("Set 1 weight in kg", "625");
-  await tap("Finish Workout");
+  await finishEarly();
   await sees("Back squat, set 1: Weight goes from 0 to 500 kg");
 });
 
@@ -82,7 +84,7 @@ test("sheets rotate and fields start with last time's numbers, also with no conn
   await markDone(1);
   await fill("Set 2 weight in kg", "70");
   await markDone(2);
-  await tap("Finish Workout");
+  await finishEarly();
   await tap("Done");
 
   await navigate("Tabs", { screen: "Workout" });
@@ -96,6 +98,21 @@ test("sheets rotate and fields start with last time's numbers, also with no conn
     "70",
     "70",
   ]);
+});
+
+test("Finish asks while sets are left, and not once all are done", async () => {
+  const { ana, total } = await openTrainingGym([{ ...SQUAT, sets: 2 }]);
+  await openWorkoutTab({ as: ana });
+  await tap("Start workout");
+  await markDone(1);
+  await tap("Finish Workout");
+  await sees("1 set still to do");
+  await tap("Keep training");
+
+  await tap("Set 2 done", "checkbox");
+  await tap("Finish Workout");
+  await sees("+20 points");
+  expect(await total()).toBe(20);
 });
 
 test("discarding asks first, then erases the workout from the server too", async () => {
@@ -139,14 +156,14 @@ test("where location is required, Finish is refused until the member is at the g
   expect(location.timesAsked).toBe(0);
 
   location.isAllowed = false;
-  await tap("Finish Workout");
+  await finishEarly();
   await sees(/Allow location/);
   Object.assign(location, { isAllowed: true, position: FAR_AWAY });
-  await tap("Finish Workout");
+  await finishEarly();
   await sees("Too far from the gym");
   await sees("Save without points");
   location.position = GYM_POSITION;
-  await tap("Finish Workout");
+  await finishEarly();
   await sees("+20 points");
   const { body } = network.requests.find(({ method }) => method === "PUT");
   expect(body.distanceM).toBe(0);
@@ -166,7 +183,7 @@ describe("a finish that the server refuses is set aside", () => {
     await new Promise((resolve) => setTimeout(resolve, 1500));
     await tap("Start workout");
     await markDone(1);
-    await tap("Finish Workout");
+    await finishEarly();
     await sees(/needs your location/);
     return training;
   }
@@ -204,7 +221,7 @@ test("a finish that alone cannot get through backs off, although the server answ
   await markDone(1);
   network.intercept = ({ method }, forward) =>
     method === "PUT" ? new Response("Bad gateway", { status: 502 }) : forward();
-  await tap("Finish Workout");
+  await finishEarly();
   await new Promise((resolve) => setTimeout(resolve, 3000));
   const tries = network.requests.filter(({ method }) => method === "PUT");
   expect(tries.length).toBeLessThanOrEqual(4);

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@gym-check/common";
 import {
   addNotificationResponseReceivedListener,
   AndroidNotificationPriority,
@@ -40,7 +41,9 @@ let currentListener: AlertListener | undefined;
 // Set at load and answered from memory: with a missing or slow handler the system presents everything.
 setNotificationHandler({
   handleNotification: ({ request }) => {
-    const show = currentListener?.onDue(request.identifier) ?? true;
+    const isDefused = !request.content.title;
+    const show =
+      !isDefused && (currentListener?.onDue(request.identifier) ?? true);
     return Promise.resolve({
       shouldShowBanner: show,
       shouldShowList: show,
@@ -87,6 +90,21 @@ function requestFor(alert: PlannedAlert): NotificationRequestInput {
   };
 }
 
+/**
+ * For an alert that will not cancel. Scheduling its id again replaces it, and the system
+ * presents nothing for a request without text. The next launch clears it as a leftover.
+ */
+async function defuse(id: string): Promise<void> {
+  await scheduleNotificationAsync({
+    identifier: id,
+    content: { sound: false },
+    trigger: {
+      type: SchedulableTriggerInputTypes.DATE,
+      date: Date.now() + DAY_MS,
+    },
+  });
+}
+
 function ownIds(requests: NotificationRequest[]): string[] {
   return requests
     .map(({ identifier }) => identifier)
@@ -97,7 +115,7 @@ export const alertSystem: AlertSystem = {
   ringsWhenLocked: true,
   findProblems,
   fix,
-  cancel: (id) => cancelScheduledNotificationAsync(id),
+  cancel: (id) => cancelScheduledNotificationAsync(id).catch(() => defuse(id)),
   dismiss: (id) => dismissNotificationAsync(id),
 
   async prepare() {

@@ -1,3 +1,4 @@
+import { NO_POINTS_MESSAGES } from "@gym-check/common";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { Button, ConfirmDialog, Notice } from "../../../../components";
@@ -5,6 +6,7 @@ import { useRestSheetIsShown } from "../../../../components/rest/useRestSheetIsS
 import { openSettingsAction } from "../../../../device/appSettings";
 import { useDebounced } from "../../../../hooks/useDebounced";
 import { useAppSelector, useAppStore } from "../../../../store/hooks";
+import type { RootState } from "../../../../store/rootReducer";
 import {
   abandonWorkout,
   type FinishRefusal,
@@ -14,15 +16,20 @@ import {
   selectLastEnded,
   selectOpenSession,
 } from "../../../../store/session/selectors";
+import { formatCount } from "../../../../utils/format";
 
 const DOUBLE_TAP_MS = 600;
+
+function countSets(state: RootState, done: boolean): number {
+  const sets = selectOpenSession(state)?.sets ?? [];
+  return sets.filter((set) => set.done === done).length;
+}
 
 export function FinishButton({ sessionId }: { sessionId: string }): ReactNode {
   const store = useAppStore();
   const navigation = useNavigation();
-  const hasDoneSet = useAppSelector(
-    (state) => selectOpenSession(state)?.sets.some((set) => set.done) ?? false,
-  );
+  const hasDoneSet = useAppSelector((state) => countSets(state, true) > 0);
+  const setsLeft = useAppSelector((state) => countSets(state, false));
   // The rest's Skip lies right over this button, and a finish cannot be taken back.
   const isCovered = useRestSheetIsShown();
   const wasJustUncovered = useDebounced(isCovered, DOUBLE_TAP_MS) && !isCovered;
@@ -63,7 +70,7 @@ export function FinishButton({ sessionId }: { sessionId: string }): ReactNode {
         label="Finish Workout"
         busy={isFinishing}
         disabled={wasJustUncovered}
-        onPress={() => (hasDoneSet ? void finish() : setIsAsking(true))}
+        onPress={() => (setsLeft > 0 ? setIsAsking(true) : void finish())}
       />
       {refusal && refusal.cause !== "input" && (
         <Button
@@ -75,8 +82,16 @@ export function FinishButton({ sessionId }: { sessionId: string }): ReactNode {
       )}
       <ConfirmDialog
         visible={isAsking}
-        title="No set is done yet"
-        message="A workout needs at least one set done to earn points."
+        title={
+          hasDoneSet
+            ? `${formatCount(setsLeft, "set")} still to do`
+            : "No set is done yet"
+        }
+        message={
+          hasDoneSet
+            ? "A finished workout cannot be opened again."
+            : NO_POINTS_MESSAGES.no_sets_done
+        }
         confirmLabel="Finish anyway"
         cancelLabel="Keep training"
         onConfirm={() => void finish()}
