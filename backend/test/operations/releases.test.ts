@@ -1,27 +1,65 @@
 import { copyFileSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
+import { describeTables } from "../../src/db/catalog.ts";
+import { engineColumns } from "../../src/db/columns.ts";
+import { copyTables } from "../../src/db/copy.ts";
+import { migrations } from "../../src/db/migration/index.ts";
+import { openPostgres } from "../../src/db/postgres.ts";
+import { openSqlite } from "../../src/db/sqlite.ts";
 import { checkLedger } from "../../src/service/ledgerCheck/index.ts";
 import { gymCheck, settingsFor } from "../support/command.ts";
-import { scratchDatabase } from "../support/databases.ts";
+import { scratchDatabase, scratchDir } from "../support/databases.ts";
 import { setNow, startApp } from "../support/gym.ts";
 
 // One folder for each release, never edited: the sample gym's database, and what that release answered from it.
 const FIXTURES = join(import.meta.dirname, "../fixtures");
 
-test.each(readdirSync(FIXTURES))(
-  "the database of release %s opens whole",
-  async (release) => {
+/** The database as that release left it, so that the later migrations meet its rows on this engine. */
+async function inPlace(file, location) {
+  if (location.engine === "sqlite") return copyFileSync(file, location.path);
+  const copy = join(scratchDir(), "gym.sqlite");
+  copyFileSync(file, copy);
+  const [old, gym] = [openSqlite(copy), openPostgres(location.url)];
+  await sql`create table migration (name text primary key)`.execute(gym.read);
+  for (const { name } of await old.read
+    .selectFrom("migration")
+    .select("name")
+    .orderBy("name")
+    .execute()) {
+    await migrations[name](gym.read, engineColumns.postgres);
+    await gym.read.insertInto("migration").values({ name }).execute();
+  }
+  await copyTables(
+    await describeTables(old.read),
+    old.read,
+    gym.read,
+    "postgres",
+  );
+  await Promise.all([old.close(), gym.close()]);
+}
+
+async function fromBackup(file, location) {
+  expect((await gymCheck(["restore", file], settingsFor(location))).code).toBe(
+    0,
+  );
+}
+
+test.each(
+  readdirSync(FIXTURES).flatMap((release) => [
+    [release, "in place", inPlace],
+    [release, "from a backup", fromBackup],
+  ]),
+)(
+  "the database of release %s opens whole, %s",
+  async (release, _way, install) => {
     const file = join(FIXTURES, release, "gym.sqlite");
     const { savedAt, replies, photo } = JSON.parse(
       readFileSync(join(FIXTURES, release, "replies.json"), "utf8"),
     );
     const location = await scratchDatabase({ onDisk: true });
-    if (location.engine === "sqlite") copyFileSync(file, location.path);
-    else
-      expect(
-        (await gymCheck(["restore", file], settingsFor(location))).code,
-      ).toBe(0);
+    await install(file, location);
 
     setNow(savedAt);
     const server = await startApp(location);
