@@ -14,6 +14,8 @@ import { Text } from "./Text";
 
 const CLOSING_DRAG = 60;
 const TRAVEL = 600;
+/** Outside the style sheet, which on the web gives way to the surface's own radius. */
+const SQUARE_FOOT = { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 };
 
 export function BottomSheet({
   children,
@@ -60,7 +62,7 @@ function Panel({ progress, title, onClose, children }: PanelProps): ReactNode {
         },
       ]}
     >
-      <Surface radius={radii.sheet} style={styles.panel}>
+      <Surface radius={radii.sheet} style={[styles.panel, SQUARE_FOOT]}>
         <View
           onStartShouldSetResponder={() => true}
           onResponderGrant={({ nativeEvent }) => {
@@ -99,8 +101,6 @@ const styles = StyleSheet.create({
   frame: { width: "100%", maxWidth: CONTENT_WIDTH, flexShrink: 1 },
   panel: {
     flexShrink: 1,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
     borderBottomWidth: 0,
   },
   handle: {

@@ -12,13 +12,15 @@ export interface Metric {
 interface Props {
   items: Metric[];
   large?: boolean;
+  /** Across the whole width, as on a card. */
+  spread?: boolean;
 }
 
-export function Metrics({ items, large }: Props): ReactNode {
+export function Metrics({ items, large, spread }: Props): ReactNode {
   return (
     <View style={styles.row}>
       {items.map(({ label, value }) => (
-        <Stack key={label} gap={2} accessible>
+        <Stack key={label} gap={2} accessible style={spread && styles.cell}>
           <Text variant={large ? "label" : "caption"}>{label}</Text>
           <Text variant={large ? "stat" : "metric"}>{value}</Text>
         </Stack>
@@ -28,6 +30,7 @@ export function Metrics({ items, large }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

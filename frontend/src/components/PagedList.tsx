@@ -10,14 +10,17 @@ import {
   StaleNotice,
 } from "./QueryState";
 
+/** The one in view and three on each side. The default of 21 keeps a slow phone busy after a list opens. */
+const SCREENS_KEPT_DRAWN = 7;
+
 interface PagedResult<Page> extends QueryResult<{ pages: Page[] }> {
-  hasNextPage: boolean;
+  hasNextPage?: boolean;
   isFetching: boolean;
-  fetchNextPage: () => unknown;
+  fetchNextPage?: () => unknown;
 }
 
 interface Props<Page, Item> {
-  /** The result of an RTK Query infinite query. */
+  /** The result of an RTK Query infinite query, or of a plain one with its reply as the only page. */
   query: PagedResult<Page>;
   itemsOf: (page: Page) => readonly Item[];
   keyOf: (item: Item) => string;
@@ -28,6 +31,8 @@ interface Props<Page, Item> {
   /** Starts at the bottom, as a conversation does. */
   inverted?: boolean;
   gap?: number;
+  /** About how many items fill a phone. They are drawn first, and the rest in later frames. */
+  screenful?: number;
   /** Reloads what the header shows when the list is pulled. */
   onRefresh?: () => void;
 }
@@ -41,6 +46,7 @@ export function PagedList<Page, Item>({
   header,
   inverted,
   gap = spacing.sm,
+  screenful = 14,
   onRefresh,
 }: Props<Page, Item>): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
@@ -63,7 +69,7 @@ export function PagedList<Page, Item>({
   }
 
   function loadMore(): void {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
   }
 
   return (
@@ -75,7 +81,8 @@ export function PagedList<Page, Item>({
         inverted={inverted && items.length > 0}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => <>{renderItem(item, index, items)}</>}
-        initialNumToRender={20}
+        initialNumToRender={screenful}
+        windowSize={SCREENS_KEPT_DRAWN}
         keyboardShouldPersistTaps="handled"
         refreshing={refreshing}
         onRefresh={inverted ? undefined : () => void refresh()}

@@ -2,6 +2,7 @@ export * from "./ActionSheet";
 export * from "./Avatar";
 export * from "./BottomSheet";
 export * from "./Button";
+export * from "./Card";
 export * from "./Chip";
 export * from "./Choices";
 export * from "./Composer";

@@ -33,6 +33,7 @@ export function CommunityScreen(): ReactElement {
     <Screen title="Community" scroll={false}>
       <PagedList
         query={posts}
+        screenful={5}
         itemsOf={(page) => page.posts}
         keyOf={(post) => post.id}
         onRefresh={() =>

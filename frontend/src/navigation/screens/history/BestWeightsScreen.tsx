@@ -4,12 +4,14 @@ import { useListBestWeightsQuery } from "../../../api/sessionsApi";
 import {
   EmptyState,
   ListRow,
+  type Metric,
   Metrics,
-  QueryState,
+  PagedList,
   Screen,
+  ScreenHeading,
   SectionLabel,
   SegmentedControl,
-  Stack,
+  shownData,
 } from "../../../components";
 import { useToday } from "../../../hooks/useToday";
 import { formatNumber } from "../../../utils/format";
@@ -31,52 +33,55 @@ export function BestWeightsScreen({
 }: ScreenProps<"BestWeights">): ReactNode {
   const { exerciseName } = route.params;
   const query = useListBestWeightsQuery({ query: { exerciseName } });
+  const today = useToday();
+  const [periodDays, setPeriodDays] = useState(Infinity);
+  const bests = shownData(query)?.bests ?? [];
+  const shown = bests.filter(({ day }) => daysBetween(day, today) < periodDays);
+  const latest = bests.at(-1);
   return (
-    <Screen eyebrow="Best weight" title={exerciseName}>
-      <QueryState query={query}>
-        {({ bests }) => <Progress bests={bests} />}
-      </QueryState>
+    <Screen scroll={false}>
+      <PagedList
+        query={{ ...query, data: query.data && { pages: [shown] } }}
+        itemsOf={(page) => [...page].reverse()}
+        keyOf={({ day }) => day}
+        gap={6}
+        screenful={6}
+        header={
+          <>
+            <ScreenHeading eyebrow="Best weight" title={exerciseName} />
+            {latest && (
+              <>
+                <Metrics items={summarise(bests, latest)} />
+                <SegmentedControl
+                  label="Period"
+                  options={PERIODS}
+                  value={periodDays}
+                  onChange={setPeriodDays}
+                />
+                <WeightChart bests={shown} />
+              </>
+            )}
+            {shown.length > 0 && <SectionLabel label="By day" />}
+          </>
+        }
+        renderItem={({ day, weightKg }) => (
+          <ListRow title={formatDate(day)} value={formatKg(weightKg)} />
+        )}
+        empty={
+          !latest && (
+            <EmptyState message="No set of this exercise has reached the gym yet." />
+          )
+        }
+      />
     </Screen>
   );
 }
 
-function Progress({ bests }: { bests: BestWeight[] }): ReactNode {
-  const today = useToday();
-  const [periodDays, setPeriodDays] = useState(Infinity);
-  const latest = bests.at(-1);
-  if (!latest) {
-    return (
-      <EmptyState message="No set of this exercise has reached the gym yet." />
-    );
-  }
+function summarise(bests: BestWeight[], latest: BestWeight): Metric[] {
   const recordKg = Math.max(...bests.map((best) => best.weightKg));
-  const shown = bests.filter(({ day }) => daysBetween(day, today) < periodDays);
-  return (
-    <>
-      <Metrics
-        items={[
-          { label: "Record", value: formatKg(recordKg) },
-          { label: "Latest", value: formatKg(latest.weightKg) },
-          { label: "Days", value: formatNumber(bests.length) },
-        ]}
-      />
-      <SegmentedControl
-        label="Period"
-        options={PERIODS}
-        value={periodDays}
-        onChange={setPeriodDays}
-      />
-      <WeightChart bests={shown} />
-      {shown.length > 0 && <SectionLabel label="By day" />}
-      <Stack gap={6}>
-        {[...shown].reverse().map(({ day, weightKg }) => (
-          <ListRow
-            key={day}
-            title={formatDate(day)}
-            value={formatKg(weightKg)}
-          />
-        ))}
-      </Stack>
-    </>
-  );
+  return [
+    { label: "Record", value: formatKg(recordKg) },
+    { label: "Latest", value: formatKg(latest.weightKg) },
+    { label: "Days", value: formatNumber(bests.length) },
+  ];
 }

@@ -81,6 +81,7 @@ export function HistoryScreen({
         renderItem={(session) => card(session)}
         onRefresh={() => void trained.refetch()}
         gap={12}
+        screenful={3}
         header={
           <>
             <ScreenHeading title="History" />

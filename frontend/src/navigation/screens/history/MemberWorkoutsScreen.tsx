@@ -16,6 +16,7 @@ export function MemberWorkoutsScreen({
     <Screen title="Workouts" scroll={false}>
       <PagedList
         query={query}
+        screenful={5}
         itemsOf={(page) => page.sessions}
         keyOf={(session) => session.id}
         gap={12}

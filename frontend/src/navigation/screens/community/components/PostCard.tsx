@@ -1,7 +1,6 @@
 import type { Post } from "@gym-check/common";
 import type { ReactElement } from "react";
-import { Button, Row, Stack, Surface, Text } from "../../../../components";
-import { radii } from "../../../../theme";
+import { Button, Card, Row, Stack, Text } from "../../../../components";
 import { formatCount } from "../../../../utils/format";
 import { AuthoredText } from "./AuthoredText";
 import { ServerPhoto } from "./PostPhoto";
@@ -24,7 +23,7 @@ export function PostCard({
       ? formatCount(post.commentCount, "comment")
       : "Comment";
   return (
-    <Surface radius={radii.card} padded>
+    <Card padded>
       <Stack>
         <AuthoredText kind="post" item={post} onMenu={onMenu} />
         {post.taggedNames.length > 0 && (
@@ -52,6 +51,6 @@ export function PostCard({
           </Row>
         )}
       </Stack>
-    </Surface>
+    </Card>
   );
 }

@@ -10,17 +10,17 @@ import { useAttendEventMutation } from "../../../../api/eventsApi";
 import { gymApi } from "../../../../api/gymApi";
 import {
   Button,
+  Card,
   ErrorNotice,
   Icon,
   Row,
   Stack,
-  Surface,
   Text,
 } from "../../../../components";
 import { openSettingsAction } from "../../../../device/appSettings";
 import { measureDistance } from "../../../../device/location";
 import { useTimeZone } from "../../../../hooks/useTimeZone";
-import { radii, spacing } from "../../../../theme";
+import { spacing } from "../../../../theme";
 import { formatCount, joinFacts } from "../../../../utils/format";
 import { formatDateTime, formatTime } from "../../../../utils/formatDate";
 
@@ -43,7 +43,7 @@ export function EventCard({ event, nowMs, onAttended }: Props): ReactNode {
     phase === "upcoming" && `Confirm you are here from ${opensAt}`,
   );
   return (
-    <Surface padded radius={radii.card}>
+    <Card padded>
       <Stack>
         <Stack gap={spacing.xs}>
           <Text variant="label">{formatDateTime(event.at, timeZone)}</Text>
@@ -70,7 +70,7 @@ export function EventCard({ event, nowMs, onAttended }: Props): ReactNode {
           />
         )}
       </Stack>
-    </Surface>
+    </Card>
   );
 }
 

@@ -7,13 +7,13 @@ import {
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import {
+  Card,
   Chip,
   Divider,
   Icon,
   Metrics,
   Row,
   Stack,
-  Surface,
   Tappable,
   Text,
 } from "../../../../components";
@@ -51,7 +51,7 @@ export function SessionCard({
       (session.checkedIn ? "Checked in" : "No check-in that day"),
   ].filter((mark) => typeof mark === "string");
   return (
-    <Surface radius={radii.card}>
+    <Card>
       <Tappable
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
@@ -70,7 +70,7 @@ export function SessionCard({
             tone="secondary"
           />
         </Row>
-        <Metrics items={sessionMetrics(session)} />
+        <Metrics spread items={sessionMetrics(session)} />
         {marks.length > 0 && (
           <Row wrap>
             {marks.map((mark) => (
@@ -90,7 +90,7 @@ export function SessionCard({
           )}
         </Stack>
       )}
-    </Surface>
+    </Card>
   );
 }
 
