@@ -45,7 +45,7 @@ export function BestWeightsScreen({
         itemsOf={(page) => [...page].reverse()}
         keyOf={({ day }) => day}
         gap={6}
-        screenful={6}
+        screenful={8}
         header={
           <>
             <ScreenHeading eyebrow="Best weight" title={exerciseName} />
