@@ -3,26 +3,27 @@ import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import type Sqlite from "better-sqlite3";
 
-const PAGES_PER_CHECKPOINT = 4000;
+/** SQLite's own default. With more, one flush holds the disk for long enough to delay commits. */
+const PAGES_PER_CHECKPOINT = 1000;
 
 /**
  * Each pass copies what was committed during the one before, so little is left after a few.
  * A string, because a thread that loads TypeScript needs several times the memory.
  */
-const COPY_LOG = `
-  const { workerData } = require("node:worker_threads");
+const COPIER = `
+  const { parentPort, workerData } = require("node:worker_threads");
   const file = new (require(workerData.driver))(workerData.path, { fileMustExist: true });
   file.pragma("synchronous = FULL");
-  for (let pass = 0; pass < 6; pass += 1) file.pragma("wal_checkpoint(PASSIVE)");
-  file.close();`;
+  parentPort.on("message", () => {
+    for (let pass = 0; pass < 6; pass += 1) file.pragma("wal_checkpoint(PASSIVE)");
+    parentPort.postMessage("copied");
+  });`;
 
 export interface Checkpoints {
   afterCommit(): void;
   idle(): Promise<void>;
+  stop(): Promise<void>;
 }
-
-/** The pages are still in the log, and a disk that is full or broken also fails the next write. */
-function leaveForNextTime(): void {}
 
 /**
  * Moves pages from SQLite's log to its file on another thread. Left to SQLite, one commit
@@ -33,25 +34,38 @@ export function backgroundCheckpoints(
   betweenWrites: (work: () => void) => Promise<void>,
 ): Checkpoints {
   file.pragma("wal_autocheckpoint = 0");
+  let copier: Worker | undefined;
   let running: Promise<void> | undefined;
   // A backup in progress keeps the log from restarting, so its length alone would be due at every commit.
   let pagesAtLastTry = 0;
 
   async function copyOnThread(): Promise<void> {
-    const driver = createRequire(import.meta.url).resolve("better-sqlite3");
-    const workerData = { driver, path: file.name };
-    await once(
-      new Worker(COPY_LOG, { eval: true, execArgv: [], workerData }),
-      "exit",
-    );
+    copier ??= new Worker(COPIER, {
+      eval: true,
+      execArgv: [],
+      workerData: {
+        driver: createRequire(import.meta.url).resolve("better-sqlite3"),
+        path: file.name,
+      },
+    });
+    copier.postMessage("copy");
+    await once(copier, "message");
+  }
+
+  // The driver closes the thread's connection as the thread ends.
+  async function dropCopier(): Promise<void> {
+    await copier?.terminate();
+    copier = undefined;
   }
 
   async function checkpoint(): Promise<void> {
-    await copyOnThread().catch(leaveForNextTime);
-    // The log restarts only once all of it is copied, which takes a pause in the writes.
-    await betweenWrites(() => file.pragma("wal_checkpoint(PASSIVE)")).catch(
-      leaveForNextTime,
-    );
+    await copyOnThread().catch(dropCopier);
+    try {
+      // The log restarts only once all of it is copied, which takes a pause in the writes.
+      await betweenWrites(() => file.pragma("wal_checkpoint(PASSIVE)"));
+    } catch {
+      // The pages are safe in the log, and a full or broken disk also fails the next write.
+    }
     running = undefined;
   }
 
@@ -67,5 +81,9 @@ export function backgroundCheckpoints(
       running = checkpoint();
     },
     idle: async () => running,
+    async stop() {
+      await running;
+      await dropCopier();
+    },
   };
 }

@@ -101,7 +101,7 @@ export function openSqlite(path: string, journal = "WAL"): Engine {
     },
     compact,
     async close() {
-      await checkpoints.idle();
+      await checkpoints.stop();
       await hold(() => file.close());
     },
   };
