@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { appForegrounded } from "../../src/store/connectionSlice";
+import { selectTimeoutAtPhoneMs } from "../../src/store/session/selectors";
 import { fill, sees, tap } from "../support/actions";
 import { setServerNow } from "../support/gym";
 import { location } from "../support/phone/location";
@@ -168,6 +169,41 @@ test("where location is required, Finish is refused until the member is at the g
   const { body } = network.requests.find(({ method }) => method === "PUT");
   expect(body.distanceM).toBe(0);
   expect(JSON.stringify(body)).not.toContain("46.63");
+});
+
+describe("Finish is pressed within the four hours, and the position comes after them", () => {
+  async function finishWithSlowFixAt(position) {
+    const training = await openTrainingGym();
+    await training.gym.admin.patch("/admin/gym", {
+      requireLocation: true,
+      ...GYM_POSITION,
+    });
+    const { store } = await openWorkoutTab({ as: training.ana });
+    await tap("Start workout");
+    await markDone(1);
+    const fix = Promise.withResolvers();
+    location.position = fix.promise;
+    await finishEarly();
+    await setServerNow(Date.parse(NOW) + 4.1 * 3_600_000);
+    await act(() => store.dispatch(appForegrounded()));
+    await waitFor(() =>
+      expect(selectTimeoutAtPhoneMs(store.getState())).toBeLessThan(Date.now()),
+    );
+    await act(async () => fix.resolve(position));
+    return training;
+  }
+
+  test("at the gym, the workout is paid", async () => {
+    const { total } = await finishWithSlowFixAt(GYM_POSITION);
+    await sees("+20 points");
+    expect(await total()).toBe(20);
+  });
+
+  test("elsewhere, it times out", async () => {
+    const { total } = await finishWithSlowFixAt(FAR_AWAY);
+    await sees(/open for 4 hours, so it earns no points/);
+    expect(await total()).toBe(0);
+  });
 });
 
 describe("a finish that the server refuses is set aside", () => {

@@ -17,6 +17,8 @@ import {
 import { serverNowMs } from "../clockSlice";
 import type { AppThunk } from "../thunk";
 import {
+  finishPending,
+  finishSettled,
   retryRequested,
   sessionAbandoned,
   sessionDiscarded,
@@ -127,12 +129,18 @@ export function finishWorkout(): AppThunk<Promise<FinishRefusal | undefined>> {
 
     const finishedAtMs = serverNowMs(getState());
     const gym = selectGym(getState()).data;
-    const place = await measureIfNeeded(gym, session.startedAtMs);
-    // A fix can take 15 s, in which the session may close or the account change.
-    if (selectOpenSession(getState())?.id !== session.id) return undefined;
-    if (place.problem) return { cause: place.problem, message: place.message };
-    dispatch(sessionFinished({ finishedAtMs, distanceM: place.distanceM }));
-    return undefined;
+    dispatch(finishPending());
+    try {
+      const place = await measureIfNeeded(gym, session.startedAtMs);
+      // A fix can take 15 s, in which the session may close or the account change.
+      if (selectOpenSession(getState())?.id !== session.id) return undefined;
+      if (place.problem)
+        return { cause: place.problem, message: place.message };
+      dispatch(sessionFinished({ finishedAtMs, distanceM: place.distanceM }));
+      return undefined;
+    } finally {
+      dispatch(finishSettled());
+    }
   };
 }
 

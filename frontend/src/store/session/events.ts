@@ -50,6 +50,10 @@ export const sessionAbandoned = createAction<{ finishedAtMs: number }>(
 
 export const sessionDiscarded = createAction("session/discarded");
 
+/** Between these two, Finish has been pressed and the phone is finding its position. */
+export const finishPending = createAction("session/finishPending");
+export const finishSettled = createAction("session/finishSettled");
+
 export const sessionTimedOut = createAction("session/timedOut");
 
 /** Matches every event after which no session is open. */

@@ -4,7 +4,12 @@ import { isAccountChange } from "../authSlice";
 import { appForegrounded } from "../connectionSlice";
 import type { Listen } from "../thunk";
 import { sessionUnlessTimedOut } from "./actions";
-import { isSessionClosed, sessionStarted } from "./events";
+import {
+  finishPending,
+  finishSettled,
+  isSessionClosed,
+  sessionStarted,
+} from "./events";
 import { selectTimeoutAtPhoneMs } from "./selectors";
 import { waitAtMost } from "../../utils/waitAtMost";
 
@@ -15,9 +20,17 @@ const mayHaveMovedTheClock = isAnyOf(appForegrounded, serverAnswered);
 
 export function timeoutEffects(listen: Listen): void {
   listen({
-    matcher: isAnyOf(isAccountChange, sessionStarted, isSessionClosed),
-    effect: async (_action, api) => {
+    matcher: isAnyOf(
+      isAccountChange,
+      sessionStarted,
+      isSessionClosed,
+      finishPending,
+      finishSettled,
+    ),
+    effect: async (action, api) => {
       api.cancelActiveListeners();
+      // A Finish pressed in time counts, however long its position takes.
+      if (finishPending.match(action)) return;
       while (api.dispatch(sessionUnlessTimedOut())) {
         const leftMs =
           (selectTimeoutAtPhoneMs(api.getState()) ?? 0) - Date.now();

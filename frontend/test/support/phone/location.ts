@@ -14,9 +14,10 @@ export const expoLocation = {
     location.timesAsked += 1;
     return { granted: location.isAllowed };
   },
-  getCurrentPositionAsync() {
+  async getCurrentPositionAsync() {
     if (!location.position) return new Promise(() => {});
-    const { lat, lng } = location.position;
-    return Promise.resolve({ coords: { latitude: lat, longitude: lng } });
+    // A promise stands for a slow fix.
+    const { lat, lng } = await location.position;
+    return { coords: { latitude: lat, longitude: lng } };
   },
 };
