@@ -17,6 +17,8 @@ import { perContext, type Context } from "./context.ts";
 import { latestClosedMonth } from "./monthClose.ts";
 
 const MAX_CACHED_MONTHS = 3;
+/** Each move shifts the whole order, so past this many, loading the month again is quicker. */
+const MAX_ENTRIES_TO_CATCH_UP = 2000;
 
 /** One month's order, held in memory. Read it without awaiting: the next refresh changes it in place. */
 export interface Standings {
@@ -89,6 +91,8 @@ async function catchUp(
   const version = await readLedgerVersion(db);
   if (version.revision !== known.version.revision) return load(ctx, month);
   if (month <= known.closedThrough) return { ...known, version };
+  const newEntries = version.lastEntryId - known.version.lastEntryId;
+  if (newEntries > MAX_ENTRIES_TO_CATCH_UP) return load(ctx, month);
   const moved = await findContenders(db, month, {
     closed: false,
     afterEntryId: known.version.lastEntryId,
