@@ -10,9 +10,11 @@ import {
   type Ranking,
   type RankingPage,
   type RankingQuery,
+  type Score,
   type StaffRanking,
 } from "@gym-check/common";
 import { z } from "zod";
+import { findEntry } from "../repository/entries.ts";
 import { findMedalsOf, setMedalAnnounced } from "../repository/medals.ts";
 import type { Contender } from "../repository/totals.ts";
 import type { Context } from "./context.ts";
@@ -31,22 +33,32 @@ interface View {
   afterPosition: number;
 }
 
-const position = z.int().min(0);
+const pointsAndEntryId = z.tuple([z.int(), z.int()]);
+
+/**
+ * The best score that the next page can hold. A position would not do, since places shift between
+ * two requests. The cursor leaves out the tie-break's instant, which is another member's last visit.
+ */
+async function scoreBelow(
+  ctx: Context,
+  [points, entryId]: [number, number],
+): Promise<Score> {
+  const entry = await findEntry(ctx.db.read, entryId);
+  return { points, lastAt: entry?.at ?? Infinity, lastEntryId: entryId + 1 };
+}
 
 async function openView(
   ctx: Context,
   timeZone: string,
   query: RankingQuery,
 ): Promise<View> {
-  const afterPosition = decodeCursor(query.cursor, position) ?? 0;
+  const lastRead = decodeCursor(query.cursor, pointsAndEntryId);
+  const start = lastRead && (await scoreBelow(ctx, lastRead));
   const today = dayAt(Date.now(), timeZone);
   const month = query.month || monthOf(today);
-  return {
-    standings: await currentStandings(ctx, month, timeZone),
-    month,
-    today,
-    afterPosition,
-  };
+  const standings = await currentStandings(ctx, month, timeZone);
+  const afterPosition = start ? countAhead(standings.order, start) : 0;
+  return { standings, month, today, afterPosition };
 }
 
 function isListed(person: NameChoice): boolean {
@@ -68,7 +80,10 @@ function pageOf(
     if (contender && include(contender))
       places.push({ position: index + 1, contender });
   }
-  const { items, next } = toPage(places, (place) => place.position);
+  const { items, next } = toPage(places, ({ contender }) => [
+    contender.points,
+    contender.lastEntryId,
+  ]);
 
   const currentMonth = monthOf(today);
   const stateWhileOpen = month < currentMonth ? "counting" : "open";

@@ -21,6 +21,31 @@ async function fourMembers(options?) {
   return { gym, ana, bruno, carla, davi };
 }
 
+/** M0 to M119 check in on 12 March, in that order. Every tenth is hidden. */
+async function addCrowd(gym) {
+  await gym.ctx.db.write(async (tx) => {
+    for (let index = 0; index < 120; index += 1) {
+      const row = newAccountRow({
+        firstName: `M${index}`,
+        lastName: "",
+        email: `m${index}@example.com`,
+      });
+      await tx
+        .insertInto("account")
+        .values({
+          ...row,
+          displayMode: index % 10 === 0 ? "hidden" : "first",
+        })
+        .execute();
+      await payAction(tx, row.id, {
+        reason: "checkin",
+        day: "2027-03-12",
+        atMs: Date.now(),
+      });
+    }
+  });
+}
+
 const choose = (member, body) => member.call("updateMe", { body });
 const MARCH = ["1 Ana 30", "2 Bruno 20", "3 Carla 10", "4 Davi 10"];
 const MEDALS = ["1 Ana", "2 Bruno", "3 Carla"];
@@ -78,27 +103,7 @@ describe("the ranking", () => {
 
   it("pages 50 visible rows at a time", async () => {
     const { gym, ana } = await fourMembers();
-    await gym.ctx.db.write(async (tx) => {
-      for (let index = 0; index < 120; index += 1) {
-        const row = newAccountRow({
-          firstName: `M${index}`,
-          lastName: "",
-          email: `m${index}@example.com`,
-        });
-        await tx
-          .insertInto("account")
-          .values({
-            ...row,
-            displayMode: index % 10 === 0 ? "hidden" : "first",
-          })
-          .execute();
-        await payAction(tx, row.id, {
-          reason: "checkin",
-          day: "2027-03-12",
-          atMs: Date.now(),
-        });
-      }
-    });
+    await addCrowd(gym);
     expect((await ana.ranking()).rows).toHaveLength(50);
     const positions = (await readAll(ana, "getRanking", "rows")).map(
       (row) => row.position,
@@ -112,6 +117,32 @@ describe("the ranking", () => {
       124,
     );
   });
+
+  it.each([
+    ["getRanking", "56 M51 10", "58 M52 10", "56 M52 10"],
+    ["getStaffRanking", "50 M45 10", "52 M46 10", "50 M46 10"],
+  ])(
+    "%s goes on after the last row read, however the places above it have moved",
+    async (route, lastRead, afterClimb, afterLeaving) => {
+      const { gym, ana, davi } = await fourMembers();
+      await addCrowd(gym);
+      const reader = route === "getRanking" ? ana : gym.admin;
+      const first = await reader.call(route);
+      const nextRow = async () =>
+        briefRows(
+          await reader.call(route, { query: { cursor: first.next } }),
+        )[0];
+      expect(briefRows(first).at(-1)).toBe(lastRead);
+
+      const eva = await gym.addAthlete("Eva");
+      await eva.train("2027-03-12");
+      expect(await nextRow()).toBe(afterClimb);
+
+      for (const member of [eva, davi])
+        await gym.change(member, { status: "deactivated" });
+      expect(await nextRow()).toBe(afterLeaving);
+    },
+  );
 
   it("reads a blank month as the current one", async () => {
     const { ana } = await fourMembers();

@@ -69,6 +69,23 @@ test.each([
   expect(await place(label)).toBeOnTheScreen();
 });
 
+test("the pinned row agrees with a page that loads after the member was overtaken", async () => {
+  for (let index = 0; index < 47; index += 1)
+    await gym.checkIn(await gym.addMember("Mia"));
+  const zoe = await gym.addMember("Zoe");
+  await gym.checkIn(zoe);
+  await openRankingAs(zoe);
+  await place("52nd, You, 10 points, Tied, 51st got there first");
+  const nina = await gym.addMember("Nina");
+  await train(nina, await giveSheet(gym, nina), "2027-03-12T10:00:00Z");
+
+  await tap("Show more");
+
+  expect(
+    await place("53rd, You, 10 points, Tied, 52nd got there first"),
+  ).toBeOnTheScreen();
+});
+
 test("challenges show the member's progress", async () => {
   await openChallenge(gym, { title: "Regular", target: 4 });
   await openChallenge(gym, { title: "First step", bonus: 5 });

@@ -14,7 +14,7 @@ import { ChallengeCard } from "../challenges/components/ChallengeCard";
 import { MedalTiles } from "./components/MedalTiles";
 import { MonthHeading } from "./components/MonthHeading";
 import { RankingLine } from "./components/RankingLine";
-import { describeGap, medalsWithOwn } from "./ownPlace";
+import { describeGap, medalsWithOwn, pageWithOwnPlace } from "./ownPlace";
 
 export function RankingTab(): ReactNode {
   const isHidden = useUser().displayMode === "hidden";
@@ -25,22 +25,24 @@ export function RankingTab(): ReactNode {
   useRefetchOnFocus(challengesQuery.refetch);
 
   // `data` would go on showing the month before while another loads.
-  const page = ranking.currentData?.pages[0];
+  const pages = ranking.currentData?.pages ?? [];
+  const [page] = pages;
+  const own = pageWithOwnPlace(pages);
   const challenges = month ? [] : (challengesQuery.data?.challenges ?? []);
   return (
     <Screen
       scroll={false}
       back={false}
       footer={
-        page && (
+        own && (
           <RankingLine
             look="pinned"
             name="You"
-            position={page.me?.position}
-            points={page.me?.points ?? 0}
+            position={own.me?.position}
+            points={own.me?.points ?? 0}
             note={joinFacts(
-              describeGap(page),
-              isHidden && page.me && "hidden from others",
+              describeGap(own),
+              isHidden && own.me && "hidden from others",
             )}
           />
         )
@@ -49,8 +51,8 @@ export function RankingTab(): ReactNode {
       <PagedList
         query={{ ...ranking, data: ranking.currentData }}
         gap={6}
-        itemsOf={({ rows }) => rows}
-        keyOf={(row) => String(row.position)}
+        itemsOf={(source) => source.rows.map((row) => ({ row, source }))}
+        keyOf={({ row, source }) => `${pages.indexOf(source)} ${row.position}`}
         onRefresh={() => void challengesQuery.refetch()}
         header={
           <>
@@ -63,10 +65,10 @@ export function RankingTab(): ReactNode {
             <SectionLabel label="Ranking" />
           </>
         }
-        renderItem={(row) => (
+        renderItem={({ row, source }) => (
           <RankingLine
             {...row}
-            look={row.position === page?.me?.position ? "own" : undefined}
+            look={row.position === source.me?.position ? "own" : undefined}
           />
         )}
         empty={

@@ -12,6 +12,17 @@ export function describeGap({ me, state }: Ranking): string {
     : `${formatNumber(me.gap)} behind ${above}`;
 }
 
+/** Places can shift between two pages, so the member's own comes from the page that lists them, or else the newest. */
+export function pageWithOwnPlace(
+  pages: readonly Ranking[],
+): Ranking | undefined {
+  return (
+    pages.findLast(({ rows, me }) =>
+      rows.some(({ position }) => position === me?.position),
+    ) ?? pages.at(-1)
+  );
+}
+
 /** A hidden member is left out of the medal list, yet still sees their own medal in it. */
 export function medalsWithOwn({ medals, myMedal }: Ranking): Ranking["medals"] {
   if (myMedal === null || medals.some(({ rank }) => rank === myMedal)) {
