@@ -14,7 +14,7 @@ export const NO_POINTS_MESSAGES: Record<NoPointsReason, string> = {
   synced_too_late:
     "This workout reached the gym more than 7 days after it ended, so it earns no points.",
   already_scored_that_day:
-    "Another workout already earned that day's points. This one is in your history.",
+    "Another workout already earned that day's points. A day scores once, even if its points are voided. This workout is in your history.",
 };
 
 export interface SessionSpan {

@@ -89,6 +89,21 @@ test("a second workout in a day earns nothing and says why", async () => {
   expect(screen.queryByText("Week complete.")).toBeNull();
 });
 
+test("a workout on a voided day earns nothing, and its reason covers the void", async () => {
+  const { awards } = await train(ana, sheet, "2027-03-12T10:00:00Z");
+  await gym.admin.call("voidEntry", {
+    params: { entryId: awards[0].id },
+    body: { reason: "Logged from home" },
+  });
+  await openApp({ as: ana });
+
+  await finishFromHome();
+
+  await sees("0 points");
+  await sees(/A day scores once, even if its points are voided/);
+  expect((await ana.call("getPoints")).total).toBe(40);
+});
+
 test("offline, the expected points wait outside the total, and the member is told when they land", async () => {
   await openHomeThenLoseSignal();
 

@@ -57,6 +57,7 @@ test("How points work gives the amounts and the gym's clock", async () => {
 
   await sees("Workouts on 3 different days, Monday to Sunday");
   screen.getByText("+50");
+  screen.getByText(/voided check-in or workout cannot be redone that day/);
   expect(await sees(/America\/Sao Paulo/)).toBeOnTheScreen();
 });
 
@@ -87,6 +88,7 @@ test("an admin voids a workout with a reason, and its week goes with it", async 
   await openStatementAs(gym.admin);
 
   await tap("Void the workout of Wednesday 10 March");
+  await sees(/^The member cannot earn this entry again\./);
   await tap("Void entry");
   await sees("Reason is required");
   await fill("Reason", "Logged from home");

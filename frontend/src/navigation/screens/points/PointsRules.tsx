@@ -50,7 +50,7 @@ function topics(timeZone: string): Record<string, string> {
     "Which day counts": `Days follow the gym's clock (${timeZone.replaceAll("_", " ")}). A workout belongs to the day on which you started it, and earns nothing if it stays open for ${SESSION_TIMEOUT_MS / HOUR_MS} hours.`,
     "No signal": `Keep training. The workout is saved on your phone and its points show as waiting. Open the app online within ${LATE_SYNC_LIMIT_MS / DAY_MS} days to collect them, and before the month closes for them to count in the ranking.`,
     Corrections:
-      "An admin can void an entry, and your statement then gives the reason. A bonus that depended on it is voided too, and you can earn it again.",
+      "An admin can void an entry, and your statement then gives the reason. A voided check-in or workout cannot be redone that day. A bonus that depended on it is voided too, and you can earn the bonus back on another day. A ranking that is already final stays as it is.",
   };
 }
 

@@ -40,7 +40,7 @@ export function VoidDialog({ entry, onClose, onVoided }: Props): ReactNode {
       visible
       destructive
       title={`Void ${nameEntry(entry)}?`}
-      message="Any bonus that depended on it goes too. Closed rankings and medals stay as they are. This cannot be undone."
+      message="The member cannot earn this entry again. Any bonus that depended on it goes too. Closed rankings and medals stay as they are. This cannot be undone."
       confirmLabel="Void entry"
       busy={isLoading}
       error={error}
