@@ -5,7 +5,9 @@ import { openContext } from "./withGym.ts";
 
 export async function serve(): Promise<void> {
   const settings = readSettings();
-  const ctx = await openContext(databaseLocation(settings, "any"));
+  const ctx = await openContext(databaseLocation(settings, "any"), {
+    upgrade: true,
+  });
   const origin = await listen(ctx, settings);
   const lines = [`Gym Check Workout is listening on ${origin}`];
   if (!(await findGym(ctx.db.read))) {

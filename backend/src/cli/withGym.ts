@@ -2,14 +2,17 @@ import { OperatorError } from "../config/operatorError.ts";
 import { databaseLocation, readSettings } from "../config/settings.ts";
 import { openDatabase, type DatabaseLocation } from "../db/database.ts";
 import { databaseFault } from "../db/errors.ts";
+import type { MigrationOptions } from "../db/migrate.ts";
 import { findGym } from "../repository/gym.ts";
 import type { Context } from "../service/context.ts";
 
+/** Upgrades only when asked: the older version may still be serving this database. */
 export async function openContext(
   location: DatabaseLocation,
+  { upgrade = false }: MigrationOptions = {},
 ): Promise<Context> {
   try {
-    return { db: await openDatabase(location) };
+    return { db: await openDatabase(location, { upgrade }) };
   } catch (cause) {
     const name = location.engine === "sqlite" ? location.path : "DATABASE_URL";
     throw OperatorError.because(`Cannot open ${name}`, cause);

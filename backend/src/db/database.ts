@@ -1,7 +1,11 @@
 import type { Engine } from "./engine.ts";
 import type { DatabaseEvent } from "./events.ts";
 import { groupCommits, type Write } from "./groupCommit.ts";
-import { migrate, pendingMigrations } from "./migrate.ts";
+import {
+  migrate,
+  pendingMigrations,
+  type MigrationOptions,
+} from "./migrate.ts";
 import { openSqlite } from "./sqlite.ts";
 
 export type { Queries, Transaction } from "./engine.ts";
@@ -37,6 +41,7 @@ async function openEngine(location: DatabaseLocation): Promise<Engine> {
 /** Opens the database and brings its schema up to date. */
 export async function openDatabase(
   location: DatabaseLocation,
+  options?: MigrationOptions,
 ): Promise<Database> {
   const engine = await openEngine(location);
   const listeners = new Set<Listener>();
@@ -45,7 +50,7 @@ export async function openDatabase(
   };
   const commits = groupCommits(engine, deliver);
   try {
-    const pending = await pendingMigrations(engine.read, engine.name);
+    const pending = await pendingMigrations(engine.read, engine.name, options);
     await engine.start(deliver);
     if (pending.length > 0) {
       await commits.write((tx) => migrate(tx, engine.name));

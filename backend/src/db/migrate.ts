@@ -17,9 +17,15 @@ async function appliedMigrations(
   return rows.map((row) => row.name);
 }
 
+export interface MigrationOptions {
+  /** When false, an older version's database is refused. An empty one still gets its tables. */
+  upgrade?: boolean;
+}
+
 export async function pendingMigrations(
   db: Queries,
   engine: Engine["name"],
+  { upgrade = true }: MigrationOptions = {},
 ): Promise<string[]> {
   const applied = await appliedMigrations(db, engine);
   if (applied.some((name) => !Object.hasOwn(migrations, name))) {
@@ -27,7 +33,15 @@ export async function pendingMigrations(
       "This database was written by a newer version of gym-check and was left untouched. Install that version.",
     );
   }
-  return Object.keys(migrations).filter((name) => !applied.includes(name));
+  const pending = Object.keys(migrations).filter(
+    (name) => !applied.includes(name),
+  );
+  if (!upgrade && applied.length > 0 && pending.length > 0) {
+    throw new OperatorError(
+      "This database is from an older version of gym-check and was left untouched. Run this command with that version, or start the server to upgrade it.",
+    );
+  }
+  return pending;
 }
 
 /** Applies what is pending, in order, inside the caller's transaction. */

@@ -75,3 +75,33 @@ test.each(
     expect(await checkLedger(server.ctx, { repair: false })).toEqual([]);
   },
 );
+
+test("only the server upgrades a database, since the older one may still be serving it", async () => {
+  const file = join(FIXTURES, "0.1.0", "gym.sqlite");
+  const location = await scratchDatabase({ onDisk: true });
+  await inPlace(file, location);
+  const backups = scratchDir();
+
+  for (const command of [
+    ["backup", join(backups, "gym.backup")],
+    ["restore", file],
+    ["check-ledger"],
+    ["recover-admin", "olga@example.com"],
+  ]) {
+    expect(await gymCheck(command, settingsFor(location))).toEqual({
+      code: 1,
+      stdout: "",
+      stderr:
+        "gym-check: This database is from an older version of gym-check and was left untouched. Run this command with that version, or start the server to upgrade it.\n",
+    });
+  }
+  expect(readdirSync(backups)).toEqual([]);
+
+  const gym =
+    location.engine === "sqlite"
+      ? openSqlite(location.path)
+      : openPostgres(location.url);
+  const applied = await gym.read.selectFrom("migration").selectAll().execute();
+  await gym.close();
+  expect(applied).toHaveLength(6);
+});
