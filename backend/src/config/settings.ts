@@ -27,7 +27,8 @@ const schema = z.object({
   DATABASE_URL: z
     .url({
       protocol: /^postgres(ql)?$/,
-      error: "must look like postgres://user:password@host/database",
+      error:
+        "must look like postgres://user:password@host/database, with any symbols in the password percent-encoded",
     })
     .optional(),
   SETUP_TOKEN: z
@@ -40,6 +41,10 @@ const schema = z.object({
       (list) =>
         list.split(",").every((item) => proxy.safeParse(item.trim()).success),
       "must list the proxy's addresses, such as 127.0.0.1 or 10.0.0.0/8, separated by commas",
+    )
+    .refine(
+      (list) => !/\/0\b/.test(list),
+      "cannot hold a /0 range, which would let anyone forge their address",
     )
     .optional(),
 });

@@ -23,6 +23,12 @@ test.each([
     "DATABASE_URL must look like postgres://",
   ],
   [{ TRUST_PROXY: "true" }, "TRUST_PROXY must list the proxy's addresses"],
+  [{ TRUST_PROXY: "0.0.0.0/0" }, "TRUST_PROXY cannot hold a /0 range"],
+  [{ TRUST_PROXY: "::/0, 127.0.0.1" }, "TRUST_PROXY cannot hold a /0 range"],
+  [
+    { DATABASE_URL: "postgres://gym:hunter2#1@localhost/gym" },
+    "percent-encoded",
+  ],
 ])("the wrong setting %j gets one line", async (env, message) => {
   const { code, stderr } = await gymCheck([], {
     DATA_DIR: scratchDir(),
