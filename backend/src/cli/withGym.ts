@@ -1,7 +1,7 @@
 import { OperatorError } from "../config/operatorError.ts";
 import { databaseLocation, readSettings } from "../config/settings.ts";
 import { openDatabase, type DatabaseLocation } from "../db/database.ts";
-import { databaseFault } from "../db/errors.ts";
+import { databaseFault, isMissingPassword } from "../db/errors.ts";
 import type { MigrationOptions } from "../db/migrate.ts";
 import { findGym } from "../repository/gym.ts";
 import type { Context } from "../service/context.ts";
@@ -14,6 +14,10 @@ export async function openContext(
   try {
     return { db: await openDatabase(location, { upgrade }) };
   } catch (cause) {
+    if (isMissingPassword(cause))
+      throw new OperatorError(
+        "PostgreSQL asks for a password, and DATABASE_URL has none.",
+      );
     const name = location.engine === "sqlite" ? location.path : "DATABASE_URL";
     throw OperatorError.because(`Cannot open ${name}`, cause);
   }

@@ -21,3 +21,9 @@ export function databaseFault(error: unknown): DatabaseFault | undefined {
   const code = "code" in error ? String(error.code) : "";
   return FAULTS.find(([pattern]) => pattern.test(code))?.[1];
 }
+
+export function isMissingPassword(error: unknown): boolean {
+  return (
+    error instanceof Error && error.message.includes("client password must be")
+  );
+}

@@ -17,6 +17,19 @@ async function appliedMigrations(
   return rows.map((row) => row.name);
 }
 
+async function requireUtf8(db: Queries): Promise<void> {
+  const { encoding } = await db
+    .selectNoFrom(
+      sql<string>`current_setting('server_encoding')`.as("encoding"),
+    )
+    .executeTakeFirstOrThrow();
+  if (encoding !== "UTF8") {
+    throw new OperatorError(
+      `This database is in ${encoding}, and a gym needs UTF8. Create one with createdb -E UTF8 -T template0 --locale=C.`,
+    );
+  }
+}
+
 export interface MigrationOptions {
   /** When false, an older version's database is refused. An empty one still gets its tables. */
   upgrade?: boolean;
@@ -28,6 +41,8 @@ export async function pendingMigrations(
   { upgrade = true }: MigrationOptions = {},
 ): Promise<string[]> {
   const applied = await appliedMigrations(db, engine);
+  // A gym that is already in another encoding still opens, so that it can be backed up and moved.
+  if (engine === "postgres" && applied.length === 0) await requireUtf8(db);
   if (applied.some((name) => !Object.hasOwn(migrations, name))) {
     throw new OperatorError(
       "This database was written by a newer version of gym-check and was left untouched. Install that version.",

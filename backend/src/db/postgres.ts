@@ -16,6 +16,14 @@ interface Announcement {
 // The query that was running reports the failure; without a listener it would also end the process.
 const ignoreConnectionError = (): void => undefined;
 
+/** When `pg` itself gives up on a sign-in it leaves the socket open, which keeps the process alive. */
+class Client extends pg.Client {
+  constructor(settings?: pg.ClientConfig) {
+    super(settings);
+    this.connection.on("error", () => this.connection.stream.destroy());
+  }
+}
+
 export function openPostgres(connectionString: string): Engine {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -28,7 +36,7 @@ export function openPostgres(connectionString: string): Engine {
     // Frees the write lock when its holder hangs or vanishes.
     idle_in_transaction_session_timeout: 30_000,
   };
-  const pool = new pg.Pool(settings);
+  const pool = new pg.Pool({ ...settings, Client });
   pool.on("error", ignoreConnectionError);
   pool.on("connect", (client) => client.on("error", ignoreConnectionError));
   const read = createQueries(new PostgresDialect({ pool }));
@@ -41,7 +49,7 @@ export function openPostgres(connectionString: string): Engine {
   async function listen(
     onEvent: (event: DatabaseEvent) => void,
   ): Promise<void> {
-    const client = new pg.Client(settings);
+    const client = new Client(settings);
     listener = client;
     client.on("error", ignoreConnectionError);
     client.on("notification", ({ payload }) => {

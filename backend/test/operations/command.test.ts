@@ -1,9 +1,15 @@
+import { randomUUID } from "node:crypto";
 import { readdirSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { setUpTestGym } from "../support/client.ts";
 import { gymCheck, settingsFor } from "../support/command.ts";
-import { scratchDatabase, scratchDir } from "../support/databases.ts";
+import {
+  onPostgres,
+  postgresUrl,
+  scratchDatabase,
+  scratchDir,
+} from "../support/databases.ts";
 import { openGym } from "../support/gym.ts";
 import { startServerProcess } from "../support/serverProcess.ts";
 
@@ -40,6 +46,49 @@ test.each([
   ]);
   expect(stderr).not.toContain("hunter2");
 });
+
+test.runIf(postgresUrl)(
+  "a missing PostgreSQL password gets one line, and the command ends",
+  async ({ skip }) => {
+    const url = new URL(postgresUrl);
+    url.username = "needs_password";
+    url.password = "";
+    const { code, stderr } = await gymCheck([], {
+      DATABASE_URL: url.href,
+      PGPASSWORD: "",
+    });
+    skip(stderr.includes("does not exist"), "This server asks for no password");
+    expect({ code, stderr }).toEqual({
+      code: 1,
+      stderr:
+        "gym-check: PostgreSQL asks for a password, and DATABASE_URL has none.\n",
+    });
+  },
+);
+
+test.runIf(postgresUrl)(
+  "no gym is started in a PostgreSQL database that cannot store every character",
+  async () => {
+    const name = `test_${randomUUID().replaceAll("-", "")}`;
+    await onPostgres(
+      `create database ${name} template template0 encoding 'LATIN1' locale 'C'`,
+    );
+    onTestFinished(
+      async () => void (await onPostgres(`drop database ${name}`)),
+    );
+    const url = new URL(postgresUrl);
+    url.pathname = name;
+    const backup = join(import.meta.dirname, "../fixtures/0.1.0/gym.sqlite");
+    expect(
+      await gymCheck(["restore", backup], { DATABASE_URL: url.href }),
+    ).toEqual({
+      code: 1,
+      stdout: "",
+      stderr:
+        "gym-check: This database is in LATIN1, and a gym needs UTF8. Create one with createdb -E UTF8 -T template0 --locale=C.\n",
+    });
+  },
+);
 
 test("a mistyped command is named, with the nearest real one", async () => {
   expect((await gymCheck(["bakup", "today.backup"])).stderr).toBe(
