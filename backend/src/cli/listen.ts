@@ -1,5 +1,6 @@
+import { once } from "node:events";
 import { existsSync } from "node:fs";
-import { isIPv6, type AddressInfo } from "node:net";
+import { createServer, isIPv6, type AddressInfo } from "node:net";
 import { join } from "node:path";
 import { buildApp } from "../app.ts";
 import { OperatorError } from "../config/operatorError.ts";
@@ -9,6 +10,30 @@ import type { Context } from "../service/context.ts";
 import { startHousekeeping } from "../service/housekeeping.ts";
 
 const SHUTDOWN_GRACE_MS = 5000;
+
+function cannotListen(
+  { HOST: host, PORT: port }: Settings,
+  cause: unknown,
+): OperatorError {
+  return (cause as NodeJS.ErrnoException).code === "EADDRINUSE"
+    ? new OperatorError(
+        `Port ${port} is in use. Stop the other program or set PORT.`,
+      )
+    : OperatorError.because(
+        `Cannot listen on HOST ${host}, PORT ${port}`,
+        cause,
+      );
+}
+
+export async function requireFreePort(settings: Settings): Promise<void> {
+  const trial = createServer((socket) => socket.destroy());
+  try {
+    await once(trial.listen(settings.PORT, settings.HOST), "listening");
+  } catch (cause) {
+    throw cannotListen(settings, cause);
+  }
+  await once(trial.close(), "close");
+}
 
 /** Serves until a signal arrives, then finishes the requests in hand. Returns the origin. */
 export async function listen(
@@ -39,14 +64,7 @@ export async function listen(
     await app.listen({ host, port });
   } catch (cause) {
     await stop();
-    throw (cause as NodeJS.ErrnoException).code === "EADDRINUSE"
-      ? new OperatorError(
-          `Port ${port} is in use. Stop the other program or set PORT.`,
-        )
-      : OperatorError.because(
-          `Cannot listen on HOST ${host}, PORT ${port}`,
-          cause,
-        );
+    throw cannotListen(settings, cause);
   }
   // Ctrl-C under npm arrives twice: from the terminal, and passed on by npm.
   let stopping: Promise<void> | undefined;

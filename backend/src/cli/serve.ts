@@ -1,10 +1,12 @@
 import { databaseLocation, readSettings } from "../config/settings.ts";
 import { findGym } from "../repository/gym.ts";
-import { listen } from "./listen.ts";
+import { listen, requireFreePort } from "./listen.ts";
 import { openContext } from "./withGym.ts";
 
 export async function serve(): Promise<void> {
   const settings = readSettings();
+  // The port's holder may be the older version, which an upgrade would break.
+  await requireFreePort(settings);
   const ctx = await openContext(databaseLocation(settings, "any"), {
     upgrade: true,
   });

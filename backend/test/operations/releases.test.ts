@@ -1,7 +1,9 @@
+import { once } from "node:events";
 import { copyFileSync, readdirSync, readFileSync } from "node:fs";
+import { createServer } from "node:net";
 import { join } from "node:path";
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { describeTables } from "../../src/db/catalog.ts";
 import { engineColumns } from "../../src/db/columns.ts";
 import { copyTables } from "../../src/db/copy.ts";
@@ -76,7 +78,7 @@ test.each(
   },
 );
 
-test("only the server upgrades a database, since the older one may still be serving it", async () => {
+test("only a server that can listen upgrades a database, since the older one may still be serving it", async () => {
   const file = join(FIXTURES, "0.1.0", "gym.sqlite");
   const location = await scratchDatabase({ onDisk: true });
   await inPlace(file, location);
@@ -96,6 +98,14 @@ test("only the server upgrades a database, since the older one may still be serv
     });
   }
   expect(readdirSync(backups)).toEqual([]);
+
+  const older = createServer().listen(0, "127.0.0.1");
+  await once(older, "listening");
+  onTestFinished(() => void older.close());
+  const PORT = String(older.address().port);
+  expect(
+    (await gymCheck([], { ...settingsFor(location), PORT })).stderr,
+  ).toContain(`Port ${PORT} is in use`);
 
   const gym =
     location.engine === "sqlite"
