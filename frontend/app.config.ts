@@ -24,7 +24,7 @@ function serverUrl(): string | undefined {
 const config: ExpoConfig = {
   name: isDevelopment ? "Gym Check Dev" : "Gym Check",
   slug: "gym-check-workout",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: "gymcheck",
   orientation: "portrait",
   userInterfaceStyle: "automatic",

@@ -9,7 +9,7 @@ import {
   weightField,
 } from "../workout/support";
 
-// One file for each release, never edited: a phone that went offline, finished a
+// One file for each released format, never edited: a phone that went offline, finished a
 // workout of two sets at 62.5 kg, and was killed resting after a set at 70 kg.
 const FIXTURES = join(__dirname, "../fixtures");
 
