@@ -3,9 +3,10 @@ const press = (page, name) =>
 
 async function doSet(page, number) {
   await page.getByRole("checkbox", { name: `Set ${number} done` }).click();
-  await page
-    .getByRole("button", { name: "Dismiss" })
-    .click({ position: { x: 10, y: 10 } });
+  const scrim = page.getByRole("button", { name: "Dismiss" });
+  await scrim.click({ position: { x: 10, y: 10 } });
+  // Playwright scrolls the page when something covers what it is to click.
+  await scrim.waitFor({ state: "detached" });
 }
 
 const stops = [
