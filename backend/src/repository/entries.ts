@@ -1,12 +1,11 @@
 import {
   scoreOf,
-  type Activity,
   type DayRange,
   type LedgerLine,
   type PointReason,
   type Score,
 } from "@gym-check/common";
-import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
+import { sql, type Selectable } from "kysely";
 import type { Queries } from "../db/database.ts";
 import { precompiled } from "../db/precompiled.ts";
 import type { Tables } from "../db/tables/index.ts";
@@ -67,21 +66,14 @@ export async function insertEntry(
   return { id: inserted.id, voidedAt: null, voidReason: null, ...entry };
 }
 
-type LineFilter = DayRange & { accountId: string };
-
-function linesIn(
-  db: Queries,
-  { accountId, from, to }: LineFilter,
-): SelectQueryBuilder<Tables, "pointEntry", LineColumns> {
-  return db
+const selectLines = precompiled((db, args: DayRange & { accountId: string }) =>
+  db
     .selectFrom("pointEntry")
     .select(["id", "reason", "sourceId", "day", "at", "voidedAt"])
-    .where("accountId", "=", accountId)
-    .where("day", ">=", from)
-    .where("day", "<=", to);
-}
-
-const selectLines = precompiled(linesIn);
+    .where("accountId", "=", args.accountId)
+    .where("day", ">=", args.from)
+    .where("day", "<=", args.to),
+);
 
 export async function findLines(
   db: Queries,
@@ -89,27 +81,6 @@ export async function findLines(
   { from, to }: DayRange,
 ): Promise<StoredLine[]> {
   return (await selectLines(db, { accountId, from, to })).map(toLine);
-}
-
-// Spelled as in uq_point_entry_day, so that the other activity's rows are never fetched.
-const selectActivityLines = precompiled(
-  (db, args: LineFilter & { activity: Activity }) =>
-    linesIn(db, args).where(
-      sql`coalesce(case when reason in ('checkin', 'workout') then reason end, ${args.activity})`,
-      "=",
-      args.activity,
-    ),
-);
-
-/** One activity's lines, and every bonus. */
-export async function findActivityLines(
-  db: Queries,
-  accountId: string,
-  activity: Activity,
-  { from, to }: DayRange,
-): Promise<StoredLine[]> {
-  const rows = await selectActivityLines(db, { accountId, activity, from, to });
-  return rows.map(toLine);
 }
 
 export async function findEventLines(

@@ -12,10 +12,10 @@ import {
 } from "@gym-check/common";
 import { toFlag } from "../db/columns.ts";
 import type { Transaction } from "../db/database.ts";
-import { findChallengesDuring } from "../repository/challenges.ts";
+import { findChallengesWithinReach } from "../repository/challenges.ts";
 import {
-  findActivityLines,
   findEventLines,
+  findLines,
   insertEntry,
   type EntryRow,
 } from "../repository/entries.ts";
@@ -88,6 +88,26 @@ export async function recordAwards(
   return entries;
 }
 
+/** Gives the rules the part of the ledger that decides an action. */
+async function awardsOwed(
+  tx: Transaction,
+  accountId: string,
+  action: Action,
+): Promise<Award[]> {
+  if (action.reason === "event") {
+    const paid = await findEventLines(tx, accountId, action.sourceId);
+    return awardsFor(action, paid, []);
+  }
+  const { reason: activity, day } = action;
+  const challenges = await findChallengesWithinReach(tx, {
+    accountId,
+    activity,
+    day,
+  });
+  const range = rangeCovering(day, goalsOf(action, challenges));
+  return awardsFor(action, await findLines(tx, accountId, range), challenges);
+}
+
 /**
  * Pays for a check-in, workout or event, with any week or challenge that it completes,
  * inside the write that stores the action. Empty when the day or the event is already used.
@@ -97,18 +117,5 @@ export async function payAction(
   accountId: string,
   action: Action,
 ): Promise<Entry[]> {
-  const challenges = await findChallengesDuring(tx, {
-    from: action.day,
-    to: action.day,
-  });
-  const ledger =
-    action.reason === "event"
-      ? await findEventLines(tx, accountId, action.sourceId)
-      : await findActivityLines(
-          tx,
-          accountId,
-          action.reason,
-          rangeCovering(action.day, goalsOf(action, challenges)),
-        );
-  return recordAwards(tx, accountId, awardsFor(action, ledger, challenges));
+  return recordAwards(tx, accountId, await awardsOwed(tx, accountId, action));
 }
