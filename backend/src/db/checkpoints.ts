@@ -5,17 +5,18 @@ import type Sqlite from "better-sqlite3";
 
 /** SQLite's own default. With more, one flush holds the disk for long enough to delay commits. */
 const PAGES_PER_CHECKPOINT = 1000;
+/** The log restarts only once all of it is copied. At this length, writes that leave no gap are paused for that. */
+const MAX_LOG_PAGES = 8000;
+/** Each pass copies what was committed during the one before, so after a few the pause is short. */
+const PASSES_BEFORE_PAUSE = 4;
 
-/**
- * Each pass copies what was committed during the one before, so little is left after a few.
- * A string, because a thread that loads TypeScript needs several times the memory.
- */
+// A string, because a thread that loads TypeScript needs several times the memory.
 const COPIER = `
   const { parentPort, workerData } = require("node:worker_threads");
   const file = new (require(workerData.driver))(workerData.path, { fileMustExist: true });
   file.pragma("synchronous = FULL");
-  parentPort.on("message", () => {
-    for (let pass = 0; pass < 6; pass += 1) file.pragma("wal_checkpoint(PASSIVE)");
+  parentPort.on("message", (passes) => {
+    for (let pass = 0; pass < passes; pass += 1) file.pragma("wal_checkpoint(PASSIVE)");
     parentPort.postMessage("copied");
   });`;
 
@@ -39,7 +40,7 @@ export function backgroundCheckpoints(
   // A backup in progress keeps the log from restarting, so its length alone would be due at every commit.
   let pagesAtLastTry = 0;
 
-  async function copyOnThread(): Promise<void> {
+  async function copyOnThread(passes: number): Promise<void> {
     copier ??= new Worker(COPIER, {
       eval: true,
       execArgv: [],
@@ -48,7 +49,7 @@ export function backgroundCheckpoints(
         path: file.name,
       },
     });
-    copier.postMessage("copy");
+    copier.postMessage(passes);
     await once(copier, "message");
   }
 
@@ -58,11 +59,11 @@ export function backgroundCheckpoints(
     copier = undefined;
   }
 
-  async function checkpoint(): Promise<void> {
-    await copyOnThread().catch(dropCopier);
+  async function checkpoint(mustRestart: boolean): Promise<void> {
+    await copyOnThread(mustRestart ? PASSES_BEFORE_PAUSE : 1).catch(dropCopier);
     try {
-      // The log restarts only once all of it is copied, which takes a pause in the writes.
-      await betweenWrites(() => file.pragma("wal_checkpoint(PASSIVE)"));
+      if (mustRestart)
+        await betweenWrites(() => file.pragma("wal_checkpoint(PASSIVE)"));
     } catch {
       // The pages are safe in the log, and a full or broken disk also fails the next write.
     }
@@ -78,7 +79,7 @@ export function backgroundCheckpoints(
       if (pages < pagesAtLastTry) pagesAtLastTry = 0;
       if (pages - pagesAtLastTry < PAGES_PER_CHECKPOINT) return;
       pagesAtLastTry = pages;
-      running = checkpoint();
+      running = checkpoint(pages >= MAX_LOG_PAGES);
     },
     idle: async () => running,
     async stop() {

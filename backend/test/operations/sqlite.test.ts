@@ -36,11 +36,14 @@ describe.skipIf(postgresUrl)("on SQLite", () => {
       10_000,
     );
 
-    await vi.waitFor(async () => {
+    // With no gap between writes, the copying never catches up by itself.
+    let pages = Infinity;
+    for (let stored = 0; stored < 300 && pages >= 1000; stored += 1) {
       await storeMegabyte(db, crypto.randomUUID());
       const { rows } = await sql`pragma wal_checkpoint(NOOP)`.execute(db.read);
-      expect(rows[0].log).toBeLessThan(1000);
-    }, 10_000);
+      pages = rows[0].log;
+    }
+    expect(pages).toBeLessThan(1000);
   });
 
   test.each(["close", "scrub"])(
