@@ -33,10 +33,14 @@ export function openPostgres(connectionString: string): Engine {
     types,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
-    // Frees the write lock when its holder hangs or vanishes.
-    idle_in_transaction_session_timeout: 30_000,
   };
-  const pool = new pg.Pool({ ...settings, Client });
+  const pool = new pg.Pool({
+    ...settings,
+    Client,
+    // Frees the write lock when its holder hangs or vanishes. PgBouncer refuses this as a sign-in parameter.
+    onConnect: (client) =>
+      client.query("set idle_in_transaction_session_timeout = '30s'"),
+  });
   pool.on("error", ignoreConnectionError);
   pool.on("connect", (client) => client.on("error", ignoreConnectionError));
   const read = createQueries(new PostgresDialect({ pool }));
