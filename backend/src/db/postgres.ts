@@ -31,7 +31,9 @@ export function openPostgres(connectionString: string): Engine {
   const settings: pg.ClientConfig = {
     connectionString,
     types,
+    // A machine that loses power closes no connection, and by default the system asks after two hours.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
   };
   const pool = new pg.Pool({

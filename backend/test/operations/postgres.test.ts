@@ -1,7 +1,13 @@
+import { readFileSync } from "node:fs";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { postgresUrl } from "../support/databases.ts";
-import { openGym } from "../support/gym.ts";
+import { openGym, startApp } from "../support/gym.ts";
+import { relayedDatabase } from "./relay.ts";
+
+// As /proc/net/tcp numbers a connection's state and its timer.
+const ESTABLISHED = 1;
+const KEEP_ALIVE = 2;
 
 test.runIf(postgresUrl)(
   "a stalled write is limited to 30 s, by no sign-in parameter that a pooler would refuse",
@@ -13,5 +19,31 @@ test.runIf(postgresUrl)(
     );
     // The source of a sign-in parameter is "client".
     expect(rows).toEqual([{ setting: "30000", source: "session" }]);
+  },
+);
+
+test.runIf(postgresUrl && process.platform === "linux")(
+  "a quiet connection is probed within 10 s, the listening one too",
+  async () => {
+    const location = await relayedDatabase();
+    await startApp(location);
+    const port = Number(new URL(location.url).port);
+    const hexPair = (field) =>
+      field.split(":").map((part) => Number.parseInt(part, 16));
+    const timers = () =>
+      readFileSync("/proc/net/tcp", "utf8")
+        .trim()
+        .split("\n")
+        .map((line) => line.trim().split(/ +/).map(hexPair))
+        .filter(
+          ([, , remote, [state]]) =>
+            remote[1] === port && state === ESTABLISHED,
+        )
+        .map(([, , , , , [kind, hundredths]]) => ({
+          isKeepAlive: kind === KEEP_ALIVE,
+          isSoon: hundredths <= 1000,
+        }));
+    const probed = { isKeepAlive: true, isSoon: true };
+    await expect.poll(timers).toEqual([probed, probed]);
   },
 );
