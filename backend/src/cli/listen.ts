@@ -10,6 +10,7 @@ import type { Context } from "../service/context.ts";
 import { startHousekeeping } from "../service/housekeeping.ts";
 
 const SHUTDOWN_GRACE_MS = 5000;
+const SHUTDOWN_LIMIT_MS = 8000;
 
 function cannotListen(
   { HOST: host, PORT: port }: Settings,
@@ -35,6 +36,14 @@ export async function requireFreePort(settings: Settings): Promise<void> {
   await once(trial.close(), "close");
 }
 
+/** A query that is never answered keeps the database from closing. Leaving loses nothing that was acknowledged. */
+function giveUp(): never {
+  console.error(
+    "gym-check: Stopped without waiting any longer for the database.",
+  );
+  process.exit(1);
+}
+
 /** Serves until a signal arrives, then finishes the requests in hand. Returns the origin. */
 export async function listen(
   ctx: Context,
@@ -55,9 +64,11 @@ export async function listen(
       () => app.server.closeAllConnections(),
       SHUTDOWN_GRACE_MS,
     ).unref();
+    const limit = setTimeout(giveUp, SHUTDOWN_LIMIT_MS);
     await app.close();
     await stopHousekeeping();
     await ctx.db.close();
+    clearTimeout(limit);
   }
 
   try {

@@ -1,8 +1,10 @@
 import { readFileSync } from "node:fs";
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
+import { settingsFor } from "../support/command.ts";
 import { postgresUrl } from "../support/databases.ts";
 import { openGym, startApp } from "../support/gym.ts";
+import { startServerProcess } from "../support/serverProcess.ts";
 import { relayedDatabase } from "./relay.ts";
 
 // As /proc/net/tcp numbers a connection's state and its timer.
@@ -45,5 +47,25 @@ test.runIf(postgresUrl && process.platform === "linux")(
         }));
     const probed = { isKeepAlive: true, isSoon: true };
     await expect.poll(timers).toEqual([probed, probed]);
+  },
+);
+
+test.runIf(postgresUrl)(
+  "a signal stops the server while PostgreSQL does not answer",
+  async () => {
+    const location = await relayedDatabase();
+    const server = await startServerProcess({ env: settingsFor(location) });
+    onTestFinished(server.stop);
+    location.silence();
+    await expect(
+      fetch(`${server.origin}/health`, { signal: AbortSignal.timeout(2000) }),
+    ).rejects.toThrow("timeout");
+
+    expect(await server.kill("SIGTERM")).toBe(1);
+    await expect
+      .poll(server.output)
+      .toMatch(
+        /\ngym-check: Stopped without waiting any longer for the database\.\n$/,
+      );
   },
 );
