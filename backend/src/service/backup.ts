@@ -1,4 +1,11 @@
-import { copyFile, mkdtemp, rename, rm, writeFile } from "node:fs/promises";
+import {
+  chmod,
+  copyFile,
+  mkdtemp,
+  rename,
+  rm,
+  writeFile,
+} from "node:fs/promises";
 import { existsSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -47,6 +54,15 @@ export async function backUp(ctx: Context, path: string): Promise<void> {
   }
 }
 
+/** A server's own file, taken from a machine that died, has its latest writes in a log beside it. */
+async function copyWithLog(from: string, to: string): Promise<void> {
+  for (const suffix of existsSync(`${from}-wal`) ? ["", "-wal"] : [""]) {
+    await copyFile(from + suffix, to + suffix);
+    // The copy has the original's mode, and backups are often write-protected.
+    await chmod(to + suffix, 0o600);
+  }
+}
+
 /** Puts a backup into the database in one transaction, and returns the gym's name. */
 export async function restore(
   ctx: Context,
@@ -57,7 +73,7 @@ export async function restore(
   const scratch = await mkdtemp(join(tmpdir(), "gym-check-"));
   try {
     const copy = join(scratch, "backup.sqlite");
-    await copyFile(path, copy);
+    await copyWithLog(path, copy);
     return await withFile(copy, async (file) => {
       const gym = await findGym(file.read);
       if (!gym) throw new OperatorError(`${path} is not a backup of a gym.`);

@@ -1,12 +1,23 @@
-import { existsSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import {
+  chmodSync,
+  copyFileSync,
+  existsSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { describeTables } from "../../src/db/catalog.ts";
 import { readInBatches } from "../../src/db/copy.ts";
 import { createSampleGym } from "../../src/demo/index.ts";
+import { setUpTestGym } from "../support/client.ts";
 import { gymCheck, settingsFor } from "../support/command.ts";
 import { scratchDatabase, scratchDir } from "../support/databases.ts";
 import { openGym, startApp } from "../support/gym.ts";
+import { startServerProcess } from "../support/serverProcess.ts";
+
+const OLD_BACKUP = join(import.meta.dirname, "../fixtures/0.1.0/gym.sqlite");
 
 async function everyRow(db, tables) {
   const contents = {};
@@ -134,6 +145,42 @@ test("a damaged, foreign or missing backup gets one line and changes nothing", a
     });
   }
   expect((await gym.admin.call("getGym")).name).toBe("Iron Works");
+});
+
+test("restoring a killed server's own file brings its latest writes too", async () => {
+  const server = await startServerProcess();
+  onTestFinished(server.stop);
+  const gym = await setUpTestGym(server.send);
+  const ana = await gym.addMember("Ana");
+  await server.kill("SIGTERM");
+  await server.restart();
+  await gym.checkIn(ana);
+  await server.kill("SIGKILL");
+
+  const location = await scratchDatabase({ onDisk: true });
+  await gymCheck(
+    ["restore", join(server.dataDir, "gym.sqlite")],
+    settingsFor(location),
+  );
+  const restored = await startApp(location);
+  expect((await restored.as(ana.token).get("/points")).body.total).toBe(10);
+});
+
+test("an older version's write-protected backup is restored", async () => {
+  const file = join(scratchDir(), "gym.backup");
+  copyFileSync(OLD_BACKUP, file);
+  chmodSync(file, 0o400);
+  // Root writes to a file whatever its mode, unless it gives that up.
+  const launcher =
+    process.getuid?.() === 0
+      ? ["setpriv", "--bounding-set=-dac_override", "--inh-caps=-dac_override"]
+      : [];
+  const target = settingsFor(await scratchDatabase({ onDisk: true }));
+  expect(await gymCheck(["restore", file], target, launcher)).toEqual({
+    code: 0,
+    stdout: `Restored Iron Works from ${file}\n`,
+    stderr: "",
+  });
 });
 
 test("backup overwrites no file, and does not take a mistyped folder for an empty gym", async () => {
