@@ -9,6 +9,7 @@ import {
 import { existsSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { sql } from "kysely";
 import { OperatorError } from "../config/operatorError.ts";
 import { describeTables } from "../db/catalog.ts";
 import { copyTables } from "../db/copy.ts";
@@ -63,6 +64,34 @@ async function copyWithLog(from: string, to: string): Promise<void> {
   }
 }
 
+async function isSound(file: Database): Promise<boolean> {
+  const { rows } = await sql<{
+    quickCheck: string;
+  }>`pragma quick_check(1)`.execute(file.read);
+  return rows[0]?.quickCheck === "ok";
+}
+
+async function load(
+  ctx: Context,
+  file: Database,
+  replace: boolean,
+): Promise<void> {
+  const tables = await describeTables(file.read);
+  await ctx.db.write(async (tx) => {
+    const existing = await findGym(tx);
+    if (existing && !replace) {
+      throw new OperatorError(
+        `This database already holds ${existing.name}. Add --replace to erase it and restore the backup.`,
+      );
+    }
+    const revisions = await listRevisions(tx);
+    await copyTables(tables, file.read, tx, ctx.db.engine);
+    // A running server must drop what it has cached of the gym that was here.
+    await raiseRevisionsPast(tx, revisions);
+    tx.publish({ type: "eventsMissed" });
+  });
+}
+
 /** Puts a backup into the database in one transaction, and returns the gym's name. */
 export async function restore(
   ctx: Context,
@@ -77,19 +106,16 @@ export async function restore(
     return await withFile(copy, async (file) => {
       const gym = await findGym(file.read);
       if (!gym) throw new OperatorError(`${path} is not a backup of a gym.`);
-      const tables = await describeTables(file.read);
-      await ctx.db.write(async (tx) => {
-        const existing = await findGym(tx);
-        if (existing && !replace) {
-          throw new OperatorError(
-            `This database already holds ${existing.name}. Add --replace to erase it and restore the backup.`,
-          );
-        }
-        const revisions = await listRevisions(tx);
-        await copyTables(tables, file.read, tx, ctx.db.engine);
-        // A running server must drop what it has cached of the gym that was here.
-        await raiseRevisionsPast(tx, revisions);
-        tx.publish({ type: "eventsMissed" });
+      await load(ctx, file, replace).catch(async (cause: unknown) => {
+        if (cause instanceof OperatorError) throw cause;
+        // Not checked beforehand: a file with a damaged index may still give every row.
+        const verdict = (await isSound(file))
+          ? "is sound, but the database did not take it"
+          : "is damaged";
+        throw OperatorError.because(
+          `Nothing was changed. ${path} ${verdict}`,
+          cause,
+        );
       });
       return gym.name;
     });

@@ -7,6 +7,7 @@ import {
   writeFileSync,
 } from "node:fs";
 import { join } from "node:path";
+import Sqlite from "better-sqlite3";
 import { expect, onTestFinished, test } from "vitest";
 import { describeTables } from "../../src/db/catalog.ts";
 import { readInBatches } from "../../src/db/copy.ts";
@@ -181,6 +182,35 @@ test("an older version's write-protected backup is restored", async () => {
     stdout: `Restored Iron Works from ${file}\n`,
     stderr: "",
   });
+});
+
+test("restore says whether the backup or the database is the damaged one", async () => {
+  const location = { engine: "sqlite", path: join(scratchDir(), "gym.sqlite") };
+  await gymCheck(["restore", OLD_BACKUP], settingsFor(location));
+  const file = new Sqlite(location.path);
+  const { pgoffset, pgsize } = file
+    .prepare("select pgoffset, pgsize from dbstat where name = 'point_entry'")
+    .get();
+  file.close();
+  writeFileSync(
+    location.path,
+    readFileSync(location.path).fill(0, pgoffset, pgoffset + pgsize),
+  );
+
+  expect(
+    (
+      await gymCheck(
+        ["restore", OLD_BACKUP, "--replace"],
+        settingsFor(location),
+      )
+    ).stderr,
+  ).toBe(
+    `gym-check: Nothing was changed. ${OLD_BACKUP} is sound, but the database did not take it: database disk image is malformed\n`,
+  );
+  const empty = settingsFor(await scratchDatabase({ onDisk: true }));
+  expect((await gymCheck(["restore", location.path], empty)).stderr).toBe(
+    `gym-check: Nothing was changed. ${location.path} is damaged: database disk image is malformed\n`,
+  );
 });
 
 test("backup overwrites no file, and does not take a mistyped folder for an empty gym", async () => {
