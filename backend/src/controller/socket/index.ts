@@ -15,9 +15,10 @@ const CLOSE_WITHIN_MS = 1000;
 
 export async function serveSocket({ app, ctx }: Api): Promise<void> {
   // Any other request that offers an upgrade, as Java's client does, is answered as usual.
+  // One that was upgraded and then missed the route below would never be closed.
   Object.assign(app.server, {
     shouldUpgradeCallback: (request: IncomingMessage) =>
-      request.url === SOCKET_PATH,
+      request.method === "GET" && request.url === SOCKET_PATH,
   });
   // A scope of its own spares every other route the plugin's hooks.
   await app.register((scope) => acceptSockets(scope, ctx));
