@@ -69,3 +69,23 @@ test.runIf(postgresUrl)(
       );
   },
 );
+
+test.runIf(postgresUrl)(
+  "a read-only database, as after a failover, gives writes a 503",
+  async () => {
+    const { location, admin } = await openGym();
+    const url = new URL(location.url);
+    url.searchParams.set(
+      "options",
+      `${url.searchParams.get("options")} -c default_transaction_read_only=on`,
+    );
+    const standby = (await startApp({ ...location, url: url.href })).as(
+      admin.token,
+    );
+    expect((await standby.get("/gym")).status).toBe(200);
+    expect(await standby.patch("/admin/gym", { name: "New" })).toMatchObject({
+      status: 503,
+      body: { code: "database_unavailable" },
+    });
+  },
+);
