@@ -62,8 +62,8 @@ for (const path of [
 ]) {
   const { status, body } = await member.get(path);
   if (status !== 200) throw new Error(`${path} answered ${status}`);
-  // A cursor is not stored data, and a later release may spell it another way.
-  const { next, ...stored } = body;
+  // Neither a cursor's spelling nor the order of `recent` is promised.
+  const { next, recent, ...stored } = body;
   replies[path] = stored;
 }
 
