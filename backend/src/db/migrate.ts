@@ -45,7 +45,7 @@ export async function pendingMigrations(
   if (engine === "postgres" && applied.length === 0) await requireUtf8(db);
   if (applied.some((name) => !Object.hasOwn(migrations, name))) {
     throw new OperatorError(
-      "This database was written by a newer version of gym-check and was left untouched. Install that version.",
+      "This gym was saved by a newer version of gym-check and was left untouched. Install that version.",
     );
   }
   const pending = Object.keys(migrations).filter(
