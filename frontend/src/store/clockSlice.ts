@@ -1,6 +1,7 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { z } from "zod";
 import { serverAnswered } from "../api/requestEvents";
+import { appForegrounded } from "./connectionSlice";
 
 export const clockState = z.object({
   offsetMs: z.number(),
@@ -24,3 +25,5 @@ export const clockSlice = createSlice({
 export function serverNowMs({ clock }: { clock: ClockState }): number {
   return Math.max(Date.now() + clock.offsetMs, clock.lastServerMs);
 }
+
+export const mayHaveMovedTheClock = isAnyOf(appForegrounded, serverAnswered);

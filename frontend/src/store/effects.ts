@@ -1,4 +1,5 @@
 import { authEffects } from "./authEffects";
+import { calendarEffects } from "./calendarEffects";
 import { connectionEffects } from "./connectionEffects";
 import { leftoverEffects } from "./leftoverEffects";
 import { persistenceEffects } from "./persistence/persistenceEffects";
@@ -13,6 +14,7 @@ export const effects: ((listen: Listen) => void)[] = [
   authEffects,
   leftoverEffects,
   connectionEffects,
+  calendarEffects,
   queueEffects,
   timeoutEffects,
   restEffects,

@@ -1,7 +1,6 @@
 import { isAnyOf } from "@reduxjs/toolkit";
-import { serverAnswered } from "../../api/requestEvents";
 import { isAccountChange } from "../authSlice";
-import { appForegrounded } from "../connectionSlice";
+import { mayHaveMovedTheClock } from "../clockSlice";
 import type { Listen } from "../thunk";
 import { sessionUnlessTimedOut } from "./actions";
 import {
@@ -15,8 +14,6 @@ import { waitAtMost } from "../../utils/waitAtMost";
 
 /** A timer cannot span more than about 24 days, which a wrong clock could ask of it. */
 const LONGEST_WAIT_MS = 600_000;
-
-const mayHaveMovedTheClock = isAnyOf(appForegrounded, serverAnswered);
 
 export function timeoutEffects(listen: Listen): void {
   listen({
