@@ -1,9 +1,10 @@
+import { DAY_MS } from "@gym-check/common";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { haptics } from "../../src/device/haptics";
 import { sees, tap } from "../support/actions";
 import { openApp } from "../support/app";
-import { openGym } from "../support/gym";
+import { openGym, setServerNow } from "../support/gym";
 import { network } from "../support/phone/network";
 import {
   FRIDAY_EVENING,
@@ -12,12 +13,21 @@ import {
   train,
 } from "./history";
 
-let gym, ana, sheet;
+let gym, ana, sheet, movedClock;
 
 beforeEach(async () => {
   gym = await openGym({ now: FRIDAY_EVENING });
   ({ ana, sheet } = await oneDayFromTheWeek(gym));
 });
+
+afterEach(() => movedClock?.mockRestore());
+
+function movePhoneClock(byMs) {
+  const realNow = Date.now;
+  movedClock = jest
+    .spyOn(Date, "now")
+    .mockImplementation(() => realNow() + byMs);
+}
 
 async function finishFromHome() {
   await tap(/Today's sheet/);
@@ -136,6 +146,26 @@ test("a level reached offline waits on Home, and is told when it lands", async (
 
   expect(
     await sees("Synced: +470 points. Week complete. Challenge won. Level 2."),
+  ).toBeOnTheScreen();
+});
+
+test("two workouts wait side by side, and the level that the first reaches is told when both land", async () => {
+  await openChallenge(gym, { metric: "workouts", target: 2, bonus: 450 });
+  await openHomeThenLoseSignal();
+  await finishFromHome();
+  await tap("Done");
+  movePhoneClock(DAY_MS);
+  await setServerNow("2027-03-13T21:05:00Z");
+  await finishFromHome();
+  await sees("+20 points waiting");
+  screen.getByLabelText("Friday: waiting to sync");
+  screen.getByLabelText("Saturday, today: waiting to sync");
+
+  await act(() => network.goOnline());
+
+  await sees("+20 points");
+  expect(
+    await sees("Synced: +90 points. Week complete. Level 2."),
   ).toBeOnTheScreen();
 });
 

@@ -114,7 +114,10 @@ export function AwardsView({
             total={effect.totalAfter}
             totalBefore={effect.totalBefore}
           />
-          <WeekDots ledger={effect.ledger} waiting={preview?.awards} />
+          <WeekDots
+            ledger={effect.ledger}
+            waiting={previews.flatMap((workout) => workout.awards)}
+          />
         </Stack>
       )}
     </Stack>
@@ -133,7 +136,11 @@ function useTelling(
   const untold = useAppSelector(
     ({ landed }) =>
       landed.reasons.some((reason) => reason === noPoints) ||
-      landed.awards.some(({ id }) => awards.some((award) => award.id === id)),
+      // Workouts that land together stay together, or the toast would misjudge the level.
+      (landed.awards.length > 0 &&
+        landed.awards.every(({ id }) =>
+          awards.some((award) => award.id === id),
+        )),
   );
 
   useEffect(() => {
