@@ -169,6 +169,36 @@ test("two workouts wait side by side, and the level that the first reaches is to
   ).toBeOnTheScreen();
 });
 
+describe("points that land after their month closed", () => {
+  const LATE = "March had closed, so the ranking leaves out 20 points.";
+
+  beforeEach(async () => {
+    await setServerNow("2027-03-31T21:00:00Z");
+    await openApp({ as: ana });
+    await sees("Wednesday 31 March");
+    await sees("Sheet A");
+    await act(() => network.goOffline());
+    await finishFromHome();
+    await sees("+20 points waiting");
+    await setServerNow("2027-04-01T15:00:00Z");
+  });
+
+  test("are explained on the awards screen", async () => {
+    await act(() => network.goOnline());
+
+    expect(await sees(LATE)).toBeOnTheScreen();
+  });
+
+  test("are explained in the notice", async () => {
+    await tap("Done");
+    await tap(/^40 points/);
+
+    await act(() => network.goOnline());
+
+    expect(await sees(`Synced: +20 points. ${LATE}`)).toBeOnTheScreen();
+  });
+});
+
 test("waiting points that come to nothing are explained", async () => {
   await openHomeThenLoseSignal();
   await finishFromHome();

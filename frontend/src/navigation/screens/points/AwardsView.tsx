@@ -22,7 +22,7 @@ import { AwardLine } from "./components/AwardLine";
 import { LevelBar } from "./components/LevelBar";
 import { WeekDots } from "./components/WeekDots";
 import { useWaitingWorkouts } from "./useWaitingWorkouts";
-import { toAward } from "./wording";
+import { explainLateAwards, toAward } from "./wording";
 
 const GAIN_LINE_HEIGHT = 70;
 
@@ -64,6 +64,7 @@ export function AwardsView({
   const zeroReason =
     noPoints ??
     (preview?.noPointsReason && NO_POINTS_MESSAGES[preview.noPointsReason]);
+  const lateness = explainLateAwards(awards);
   useTelling(awards, noPoints, moments.join(" "));
 
   return (
@@ -102,6 +103,7 @@ export function AwardsView({
           />
         ))}
       </View>
+      {lateness && <Notice icon="time-outline" message={lateness} />}
       {waiting && (
         <Notice
           icon="cloud-upload-outline"

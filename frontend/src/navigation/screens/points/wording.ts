@@ -5,8 +5,9 @@ import {
   dayAt,
   type Entry,
   type PointReason,
+  sumOfPoints,
 } from "@gym-check/common";
-import { joinFacts } from "../../../utils/format";
+import { formatCount, joinFacts } from "../../../utils/format";
 import {
   formatDay,
   formatDayOfMonth,
@@ -48,6 +49,16 @@ export function explainEntry(entry: Entry): string | undefined {
   }
   if (!entry.late) return undefined;
   return `Late: it arrived after ${formatMonth(entry.month)} closed, so it counts for everything but the ranking.`;
+}
+
+/** Says how much of what was just paid came too late for its ranking. */
+export function explainLateAwards(
+  awards: readonly Entry[],
+): string | undefined {
+  const late = awards.filter((award) => award.late);
+  const [first] = late;
+  if (!first) return undefined;
+  return `${formatMonth(first.month)} had closed, so the ranking leaves out ${formatCount(sumOfPoints(late), "point")}.`;
 }
 
 /** "the workout of Friday 12 March" */

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from "../../../../store/hooks";
 import { type Landed, landingSeen } from "../../../../store/landedSlice";
 import { formatSigned } from "../../../../utils/format";
 import { effectOf, momentsOf } from "../awardEffect";
-import { toAward } from "../wording";
+import { explainLateAwards, toAward } from "../wording";
 
 /** Long enough for the awards screen, if it is open, to show the result first. */
 const SETTLE_MS = 700;
@@ -23,8 +23,11 @@ function tell({ awards, reasons }: Landed, summary?: PointsSummary): string {
   return [
     gain > 0 ? `Synced: ${formatSigned(gain)} points.` : "Workout synced.",
     ...momentsOf(paid, summary && effectOf(paid, summary)),
+    explainLateAwards(awards),
     ...reasons,
-  ].join(" ");
+  ]
+    .filter(Boolean)
+    .join(" ");
 }
 
 /** Says, on whatever screen is open, that points which were waiting have landed. */
