@@ -123,6 +123,37 @@ test("last month's medals are shown, and its final ranking is one tap away", asy
   expect(screen.getByRole("button", { name: "Later month" })).toBeDisabled();
 });
 
+test("until it closes, a month has a leader and no winner", async () => {
+  await setServerNow("2027-04-01T12:00:00Z");
+  await openRankingAs(hugo);
+
+  await tap("Earlier month");
+
+  await place("1st, You, 30 points, In the lead · hidden from others");
+  await sees("Medals are being counted. March closes at 12:00 today.");
+  expect(screen.queryByLabelText(/in March/)).toBeNull();
+});
+
+test.each([
+  ["a member", () => ana, []],
+  ["its hidden winner", () => hugo, ["1st in March: You"]],
+])(
+  "a final ranking shows its own month's medals to %s",
+  async (_who, member, first) => {
+    await setServerNow("2027-04-02T15:00:00Z");
+    await openRankingAs(member());
+
+    await tap("Earlier month");
+
+    await sees("Final ranking");
+    expect(
+      screen
+        .getAllByLabelText(/ in \w+: /)
+        .map(({ props }) => props["aria-label"]),
+    ).toEqual([...first, "2nd in March: Tank", "3rd in March: Eva Lopes"]);
+  },
+);
+
 test("a new medal is announced once, and stays in the profile", async () => {
   await setServerNow("2027-04-02T15:00:00Z");
   const first = await openApp({ as: hugo });
@@ -201,6 +232,8 @@ test("staff see real names, hidden members and who to hand medals to", async () 
 
   await place("1st in March: Hugo Silva (hidden)");
   await tap("Earlier month");
+  await sees("Final ranking");
+  await place("1st in March: Hugo Silva (hidden)");
   await tap("2nd, Tomás Silva, 20 points");
 
   expect(await sees("Wednesday 10 March")).toBeOnTheScreen();

@@ -14,7 +14,8 @@ import { ChallengeCard } from "../challenges/components/ChallengeCard";
 import { MedalTiles } from "./components/MedalTiles";
 import { MonthHeading } from "./components/MonthHeading";
 import { RankingLine } from "./components/RankingLine";
-import { describeGap, medalsWithOwn, pageWithOwnPlace } from "./ownPlace";
+import { describeGap, pageWithOwnPlace } from "./ownPlace";
+import { memberPodium } from "./podium";
 
 export function RankingTab(): ReactNode {
   const isHidden = useUser().displayMode === "hidden";
@@ -57,7 +58,7 @@ export function RankingTab(): ReactNode {
         header={
           <>
             <MonthHeading chosen={month} page={page} onChoose={setMonth} />
-            {page && <MedalTiles page={page} medals={medalsWithOwn(page)} />}
+            {page && <MedalTiles {...memberPodium(page)} />}
             {challenges.length > 0 && <SectionLabel label="Challenges" />}
             {challenges.map((challenge) => (
               <ChallengeCard key={challenge.id} challenge={challenge} />

@@ -11,6 +11,7 @@ import type { ScreenProps } from "../../params";
 import { MedalTiles } from "./components/MedalTiles";
 import { MonthHeading } from "./components/MonthHeading";
 import { RankingLine } from "./components/RankingLine";
+import { staffPodium } from "./podium";
 
 export function StaffRanking({
   navigation,
@@ -18,10 +19,6 @@ export function StaffRanking({
   const [month, setMonth] = useState<string>();
   const ranking = useGetStaffRankingInfiniteQuery({ query: { month } });
   const page = ranking.currentData?.pages[0];
-  const medals = page?.medals.map(({ rank, name, hidden }) => ({
-    rank,
-    name: hidden ? `${name} (hidden)` : name,
-  }));
   return (
     <Screen scroll={false}>
       <PagedList
@@ -32,7 +29,7 @@ export function StaffRanking({
         header={
           <>
             <MonthHeading chosen={month} page={page} onChoose={setMonth} />
-            {page && medals && <MedalTiles page={page} medals={medals} />}
+            {page && <MedalTiles {...staffPodium(page)} />}
             <SectionLabel
               label="Ranking"
               action={{

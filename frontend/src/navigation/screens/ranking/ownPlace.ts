@@ -3,9 +3,9 @@ import { formatNumber, formatOrdinal } from "../../../utils/format";
 
 /** What stands between the member and the place above. */
 export function describeGap({ me, state }: Ranking): string {
-  const isOpen = state === "open";
-  if (!me) return isOpen ? "Check in to join" : "No points";
-  if (me.gap === null) return isOpen ? "In the lead" : "First place";
+  if (!me) return state === "open" ? "Check in to join" : "No points";
+  if (me.gap === null)
+    return state === "closed" ? "First place" : "In the lead";
   const above = formatOrdinal(me.position - 1);
   return me.gap === 0
     ? `Tied, ${above} got there first`
@@ -20,15 +20,5 @@ export function pageWithOwnPlace(
     pages.findLast(({ rows, me }) =>
       rows.some(({ position }) => position === me?.position),
     ) ?? pages.at(-1)
-  );
-}
-
-/** A hidden member is left out of the medal list, yet still sees their own medal in it. */
-export function medalsWithOwn({ medals, myMedal }: Ranking): Ranking["medals"] {
-  if (myMedal === null || medals.some(({ rank }) => rank === myMedal)) {
-    return medals;
-  }
-  return [...medals, { rank: myMedal, name: "You" }].sort(
-    (a, b) => a.rank - b.rank,
   );
 }

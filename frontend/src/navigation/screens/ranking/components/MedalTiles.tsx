@@ -1,8 +1,4 @@
-import {
-  addMonths,
-  MONTH_CLOSE_TIME,
-  type RankingPage,
-} from "@gym-check/common";
+import { MONTH_CLOSE_TIME } from "@gym-check/common";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import {
@@ -17,21 +13,17 @@ import {
 import { radii, spacing } from "../../../../theme";
 import { formatOrdinal } from "../../../../utils/format";
 import { formatMonth } from "../../../../utils/formatDate";
+import type { Podium } from "../podium";
 
-interface Props {
-  page: RankingPage;
-  /** Those of the month before the page's. */
-  medals: { rank: number; name: string }[];
-}
-
-export function MedalTiles({ page, medals }: Props): ReactNode {
+export function MedalTiles(podium: Podium): ReactNode {
+  const { medals, pending } = podium;
   const share = useShareOfRow();
-  if (medals.length === 0 && !page.medalsPending) return null;
-  const month = formatMonth(addMonths(page.month, -1));
+  if (medals.length === 0 && !pending) return null;
+  const month = formatMonth(podium.month);
   return (
     <>
       <SectionLabel label={`${month} medals`} />
-      {page.medalsPending ? (
+      {pending ? (
         <Notice
           icon="hourglass-outline"
           message={`Medals are being counted. ${month} closes at ${MONTH_CLOSE_TIME} today.`}
