@@ -12,22 +12,14 @@ import {
   openChallenge,
   train,
 } from "./history";
+import { movePhoneClock } from "./phoneClock";
 
-let gym, ana, sheet, movedClock;
+let gym, ana, sheet;
 
 beforeEach(async () => {
   gym = await openGym({ now: FRIDAY_EVENING });
   ({ ana, sheet } = await oneDayFromTheWeek(gym));
 });
-
-afterEach(() => movedClock?.mockRestore());
-
-function movePhoneClock(byMs) {
-  const realNow = Date.now;
-  movedClock = jest
-    .spyOn(Date, "now")
-    .mockImplementation(() => realNow() + byMs);
-}
 
 async function finishFromHome() {
   await tap(/Today's sheet/);

@@ -1,13 +1,16 @@
+import { DAY_MS } from "@gym-check/common";
 import { act, screen } from "@testing-library/react-native";
 import { sees } from "../support/actions";
 import { openApp } from "../support/app";
 import { openGym, setServerNow } from "../support/gym";
+import { network } from "../support/phone/network";
 import { system } from "../support/phone/system";
+import { movePhoneClock } from "./phoneClock";
 
 let ana;
 
 beforeEach(async () => {
-  const gym = await openGym({ now: "2027-03-31T21:00:00Z" });
+  const gym = await openGym({ now: "2027-03-29T21:00:00Z" });
   ana = await gym.addMember("Ana");
   await gym.checkIn(ana);
 });
@@ -31,7 +34,7 @@ test("Home, left open, offers the new day's check-in at the gym's midnight", asy
 test("the ranking, left open, turns to the new month and shows the medals at noon", async () => {
   const { navigate } = await openApp({ as: ana });
   await navigate("Tabs", { screen: "Ranking" });
-  await sees("Last day");
+  await sees("2 days left");
 
   await unlockJustBefore("2027-04-01T03:00:00Z");
   await sees("Medals are being counted. March closes at 12:00 today.");
@@ -39,3 +42,21 @@ test("the ranking, left open, turns to the new month and shows the medals at noo
 
   expect(await screen.findByLabelText("1st in March: Ana")).toBeOnTheScreen();
 });
+
+test.each([
+  [2, "Last day"],
+  [3, "Month ended"],
+])(
+  "after %i days with no connection, the ranking says %s",
+  async (days, countdown) => {
+    const { navigate } = await openApp({ as: ana });
+    await navigate("Tabs", { screen: "Ranking" });
+    await sees("2 days left");
+    await act(() => network.goOffline());
+
+    movePhoneClock(days * DAY_MS);
+    await act(() => system.unlock());
+
+    expect(await sees(countdown)).toBeOnTheScreen();
+  },
+);

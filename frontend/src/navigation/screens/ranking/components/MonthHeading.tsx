@@ -1,5 +1,6 @@
 import {
   addMonths,
+  daysLeftInMonth,
   MONTH_CLOSE_TIME,
   monthOf,
   type RankingPage,
@@ -17,9 +18,12 @@ interface Props {
   onChoose: (month: string | undefined) => void;
 }
 
-function standing({ state, daysLeft }: RankingPage): string {
+/** Counts from `today`, because with no connection the page can be days old. */
+function standing({ state, month }: RankingPage, today: string): string {
   if (state === "closed") return "Final ranking";
   if (state === "counting") return `Closes at ${MONTH_CLOSE_TIME}`;
+  if (month < monthOf(today)) return "Month ended";
+  const daysLeft = daysLeftInMonth(today);
   return daysLeft ? `${formatCount(daysLeft, "day")} left` : "Last day";
 }
 
@@ -33,7 +37,7 @@ export function MonthHeading({ chosen, page, onChoose }: Props): ReactNode {
   };
   return (
     <ScreenHeading
-      eyebrow={page ? standing(page) : "Ranking"}
+      eyebrow={page ? standing(page, today) : "Ranking"}
       title={formatMonth(month, month.slice(0, 4) !== current.slice(0, 4))}
       actions={
         <>
