@@ -58,7 +58,16 @@ export function ValueRow({
   ...wording
 }: ValueProps): ReactNode {
   const content = (
-    <Words {...wording} end={value && <Text tone="secondary">{value}</Text>} />
+    <Words
+      {...wording}
+      end={
+        value && (
+          <Text tone="secondary" align="right">
+            {value}
+          </Text>
+        )
+      }
+    />
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (

@@ -99,6 +99,26 @@ test("challenges show the member's progress", async () => {
   ).toHaveAccessibilityValue({ now: 25 });
 });
 
+test("running challenges come first, and dates outside this year name theirs", async () => {
+  for (const [title, startsAt, endsAt] of [
+    ["Over", "2027-03-01", "2027-03-12"],
+    ["Next winter", "2028-01-01", "2028-01-31"],
+    ["Long haul", "2027-03-01", "2028-03-31"],
+  ]) {
+    await openChallenge(gym, { title, startsAt, endsAt, target: 4 });
+  }
+  await setServerNow("2027-03-13T21:00:00Z");
+
+  await openRankingAs(ana);
+
+  const terms = await screen.findAllByText(/4 check-ins/);
+  expect(terms.map(({ children }) => children.join(""))).toEqual([
+    "4 check-ins · 1 March 2027 to 31 March 2028",
+    "Upcoming · 4 check-ins · 1 to 31 January 2028",
+    "Ended · 4 check-ins · 1 to 12 March",
+  ]);
+});
+
 test("on the morning of the 1st, medals are being counted", async () => {
   await setServerNow("2027-04-01T12:00:00Z");
 

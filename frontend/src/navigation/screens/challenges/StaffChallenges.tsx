@@ -8,6 +8,7 @@ import {
   Screen,
   ScreenHeading,
 } from "../../../components";
+import { useToday } from "../../../hooks/useToday";
 import { formatCount, formatSigned, joinFacts } from "../../../utils/format";
 import type { ScreenProps } from "../../params";
 import { describeTerms, STATE_NAMES } from "./wording";
@@ -15,6 +16,7 @@ import { describeTerms, STATE_NAMES } from "./wording";
 export function StaffChallenges({
   navigation,
 }: ScreenProps<"StaffChallenges">): ReactNode {
+  const today = useToday();
   const challenges = useListStaffChallengesInfiniteQuery({ query: {} });
   const edit = (challengeId?: string): void =>
     navigation.navigate("ChallengeEditor", { challengeId });
@@ -35,7 +37,7 @@ export function StaffChallenges({
               challenge.winners > 0 && formatCount(challenge.winners, "winner"),
             )}
             title={challenge.title}
-            detail={describeTerms(challenge)}
+            detail={describeTerms(challenge, today)}
             value={formatSigned(challenge.bonus)}
             onPress={() => edit(challenge.id)}
           />

@@ -11,6 +11,7 @@ import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { useUser } from "../../../hooks/useUser";
 import { joinFacts } from "../../../utils/format";
 import { ChallengeCard } from "../challenges/components/ChallengeCard";
+import { runningFirst } from "../challenges/order";
 import { MedalTiles } from "./components/MedalTiles";
 import { MonthHeading } from "./components/MonthHeading";
 import { RankingLine } from "./components/RankingLine";
@@ -29,7 +30,9 @@ export function RankingTab(): ReactNode {
   const pages = ranking.currentData?.pages ?? [];
   const [page] = pages;
   const own = pageWithOwnPlace(pages);
-  const challenges = month ? [] : (challengesQuery.data?.challenges ?? []);
+  const challenges = month
+    ? []
+    : runningFirst(challengesQuery.data?.challenges ?? []);
   return (
     <Screen
       scroll={false}

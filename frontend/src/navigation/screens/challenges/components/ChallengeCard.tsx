@@ -9,6 +9,7 @@ import {
   Surface,
   Text,
 } from "../../../../components";
+import { useToday } from "../../../../hooks/useToday";
 import { spacing } from "../../../../theme";
 import { formatSigned, joinFacts } from "../../../../utils/format";
 import { describeTerms, STATE_NAMES } from "../wording";
@@ -18,6 +19,7 @@ export function ChallengeCard({
 }: {
   challenge: MemberChallenge;
 }): ReactNode {
+  const today = useToday();
   const { title, progress, target, bonus, completed, state } = challenge;
   return (
     <Surface style={styles.card}>
@@ -42,7 +44,7 @@ export function ChallengeCard({
       <Text variant="caption">
         {joinFacts(
           state !== "running" && STATE_NAMES[state],
-          describeTerms(challenge),
+          describeTerms(challenge, today),
         )}
       </Text>
     </Surface>

@@ -25,7 +25,7 @@ import {
 import { useToday } from "../../../../hooks/useToday";
 import { useUser } from "../../../../hooks/useUser";
 import { formatNumber, formatSigned } from "../../../../utils/format";
-import { describeTerms, STATE_NAMES } from "../wording";
+import { describeDates, describeGoal, STATE_NAMES } from "../wording";
 import { CancelChallenge } from "./CancelChallenge";
 import { TermsFields } from "./TermsFields";
 
@@ -105,7 +105,8 @@ export function ChallengeForm({ challenge, onDone }: Props): ReactNode {
               : "Once a challenge has started, only its title changes."
           }
         >
-          <ValueRow label="Goal" value={describeTerms(challenge)} />
+          <ValueRow label="Goal" value={describeGoal(challenge)} />
+          <ValueRow label="Dates" value={describeDates(challenge, today)} />
           <ValueRow label="Bonus" value={formatSigned(challenge.bonus)} />
           <ValueRow label="Winners" value={formatNumber(challenge.winners)} />
         </SettingsGroup>
