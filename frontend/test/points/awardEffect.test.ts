@@ -13,10 +13,17 @@ const award = (reason, amount, sourceId = reason) => ({
   voided: false,
 });
 const awards = [award("workout", 20), award("week", 50)];
+const summary = (fields) => ({ challenges: [], ...fields });
 
 test("the totals are the same whether or not the summary has caught up", () => {
-  const stale = effectOf(awards, { total: 480, recent: [], weekStreak: 6 });
-  const fresh = effectOf(awards, { total: 550, recent: awards, weekStreak: 7 });
+  const stale = effectOf(
+    awards,
+    summary({ total: 480, recent: [], weekStreak: 6 }),
+  );
+  const fresh = effectOf(
+    awards,
+    summary({ total: 550, recent: awards, weekStreak: 7 }),
+  );
 
   const totals = { totalBefore: 480, totalAfter: 550 };
   expect(stale).toMatchObject({ ...totals, weekStreak: undefined });
@@ -26,7 +33,7 @@ test("the totals are the same whether or not the summary has caught up", () => {
 test("a bonus earned again is not mistaken for its voided self", () => {
   const recent = [{ ...award("week", 50), voided: true }];
 
-  expect(effectOf(awards, { total: 40, recent }).totalAfter).toBe(110);
+  expect(effectOf(awards, summary({ total: 40, recent })).totalAfter).toBe(110);
 });
 
 test.each([
@@ -36,9 +43,9 @@ test.each([
 ])("from %i points, a workout's moments are %j", (total, moments) => {
   const workout = [award("workout", 20)];
 
-  expect(momentsOf(workout, effectOf(workout, { total, recent: [] }))).toEqual(
-    moments,
-  );
+  expect(
+    momentsOf(workout, effectOf(workout, summary({ total, recent: [] }))),
+  ).toEqual(moments);
 });
 
 test("several challenges share one moment", () => {

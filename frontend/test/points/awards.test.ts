@@ -70,6 +70,18 @@ test("a finish that completes the week, a challenge and a level celebrates each"
   screen.getByLabelText("1-week streak");
 });
 
+test("a challenge with no bonus has its moment too, on the workout that completes it", async () => {
+  for (const target of [2, 3, 4]) {
+    await openChallenge(gym, { metric: "workouts", target, bonus: 0 });
+  }
+  await openApp({ as: ana });
+
+  await finishFromHome();
+
+  await sees("+70 points");
+  expect(await sees("Challenge won.")).toBeOnTheScreen();
+});
+
 test("points seen on the awards screen are not told again", async () => {
   const { store } = await openApp({ as: ana });
 

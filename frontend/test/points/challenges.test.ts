@@ -67,6 +67,17 @@ test("once a challenge has started, an instructor changes only its title", async
   await screen.findByRole("button", { name: /Turn up/ });
 });
 
+test("a challenge with no bonus does not claim that nobody won it", async () => {
+  await openChallenge(gym, { bonus: 0 });
+  await gym.checkIn(await gym.addMember());
+  await openChallengesAs(gym.admin);
+
+  await tap(/Show up/);
+
+  await sees("1 to 31 March");
+  expect(screen.queryByText("Winners")).toBeNull();
+});
+
 test("an admin cancels a challenge after being told who loses its bonus", async () => {
   const ana = await gym.addMember();
   await openChallenge(gym);

@@ -1,8 +1,10 @@
 import {
   type Award,
+  challengeGoal,
   type LedgerLine,
   levelOf,
   type PointsSummary,
+  stepsToward,
   sumOfPoints,
 } from "@gym-check/common";
 
@@ -13,6 +15,8 @@ export interface AwardEffect {
   ledger: LedgerLine[];
   /** Known only once the summary counts the awards. */
   weekStreak?: number;
+  /** Challenges that the awards completed and that pay nothing, so that no award stands for them. */
+  unpaidWins: number;
 }
 
 function isSameLine(a: LedgerLine, b: LedgerLine): boolean {
@@ -24,6 +28,20 @@ function isSameLine(a: LedgerLine, b: LedgerLine): boolean {
   );
 }
 
+function countUnpaidWins(
+  awards: readonly Award[],
+  ledger: readonly LedgerLine[],
+  challenges: PointsSummary["challenges"],
+): number {
+  return challenges.map(challengeGoal).filter((goal) => {
+    const steps = stepsToward(goal, ledger).length;
+    const stepsBefore = steps - stepsToward(goal, awards).length;
+    return (
+      goal.bonus === 0 && stepsBefore < goal.target && goal.target <= steps
+    );
+  }).length;
+}
+
 /** Gives the same totals whether the summary was read before the awards were paid or after. */
 export function effectOf(
   awards: readonly Award[],
@@ -33,11 +51,13 @@ export function effectOf(
     (award) => !summary.recent.some((line) => isSameLine(line, award)),
   );
   const totalAfter = summary.total + sumOfPoints(uncounted);
+  const ledger = [...summary.recent, ...uncounted];
   return {
     totalBefore: Math.max(0, totalAfter - sumOfPoints(awards)),
     totalAfter,
-    ledger: [...summary.recent, ...uncounted],
+    ledger,
     weekStreak: uncounted.length === 0 ? summary.weekStreak : undefined,
+    unpaidWins: countUnpaidWins(awards, ledger, summary.challenges),
   };
 }
 
@@ -48,7 +68,7 @@ export function momentsOf(
 ): string[] {
   const count = (reason: Award["reason"]): number =>
     awards.filter((award) => award.reason === reason).length;
-  const challenges = count("challenge");
+  const challenges = count("challenge") + (effect?.unpaidWins ?? 0);
   const newLevel =
     effect && levelOf(effect.totalAfter) > levelOf(effect.totalBefore)
       ? levelOf(effect.totalAfter)

@@ -108,7 +108,10 @@ export function ChallengeForm({ challenge, onDone }: Props): ReactNode {
           <ValueRow label="Goal" value={describeGoal(challenge)} />
           <ValueRow label="Dates" value={describeDates(challenge, today)} />
           <ValueRow label="Bonus" value={formatSigned(challenge.bonus)} />
-          <ValueRow label="Winners" value={formatNumber(challenge.winners)} />
+          {/* Winners are counted by their bonuses. */}
+          {challenge.bonus > 0 && (
+            <ValueRow label="Winners" value={formatNumber(challenge.winners)} />
+          )}
         </SettingsGroup>
       ) : (
         <TermsFields control={control} today={today} />
