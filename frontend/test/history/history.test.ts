@@ -69,10 +69,11 @@ test("a workout that has not synced is listed once, and marked", async () => {
   await sees(/Wednesday 10 March · 18:0/);
 });
 
-test("staff see a workout's length and that there was no check-in", async () => {
+test("staff see whose workout it is, its length and that there was no check-in", async () => {
   const { gym, ana } = await openGymWithHistory();
   const { navigate } = await openApp({ as: await gym.addInstructor() });
   await navigate("MemberWorkouts", { memberId: ana.id });
+  await sees("Ana Silva");
   expect(await screen.findAllByText("No check-in that day")).toHaveLength(2);
   expect(screen.getAllByText("52:08")).toHaveLength(2);
 });

@@ -3,17 +3,19 @@ import { useListMemberSessionsInfiniteQuery } from "../../../api/sessionsApi";
 import { EmptyState, PagedList, Screen } from "../../../components";
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import type { ScreenProps } from "../../params";
+import { useMemberName } from "../staff/useMemberName";
 import { SessionCard } from "./components/SessionCard";
 
 export function MemberWorkoutsScreen({
   route,
 }: ScreenProps<"MemberWorkouts">): ReactNode {
+  const { memberId } = route.params;
   const timeZone = useTimeZone();
   const query = useListMemberSessionsInfiniteQuery({
-    params: { id: route.params.memberId },
+    params: { id: memberId },
   });
   return (
-    <Screen title="Workouts" scroll={false}>
+    <Screen eyebrow={useMemberName(memberId)} title="Workouts" scroll={false}>
       <PagedList
         query={query}
         screenful={5}
