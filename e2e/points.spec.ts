@@ -106,6 +106,23 @@ test("a medal is announced once", async ({ server, gym, openApp }) => {
   await expect(shown(otherPhone, "March 2027 medal")).toHaveCount(0);
 });
 
+test("a medal holder's long name is not broken in two", async ({
+  server,
+  gym,
+  openApp,
+}) => {
+  const names = ["IronMaiden1987", "Constantinescu", "Bruno"];
+  for (const name of names) await gym.checkIn(await gym.addMember(name));
+  await server.setNow("2027-04-01T15:00:00Z");
+
+  const page = await openApp(await gym.addMember("Ana"), { path: "ranking" });
+
+  const heightOf = async (name) =>
+    (await shown(page, name).boundingBox()).height;
+  const oneLine = await heightOf("Bruno");
+  for (const name of names) expect(await heightOf(name)).toBe(oneLine);
+});
+
 test("Acceptance check 6: another member sees the nickname in the ranking", async ({
   gym,
   openApp,

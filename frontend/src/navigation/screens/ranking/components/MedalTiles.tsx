@@ -15,6 +15,15 @@ import { formatOrdinal } from "../../../../utils/format";
 import { formatMonth } from "../../../../utils/formatDate";
 import type { Podium } from "../podium";
 
+const LETTER_WIDTH = 9;
+const WIDEST_WORD = 240;
+
+/** Room for a name's longest word, which an equal share of the row could break in two. */
+function widthFor(name: string): number {
+  const letters = Math.max(...name.split(/[\s-]/).map((word) => word.length));
+  return Math.min(letters * LETTER_WIDTH, WIDEST_WORD) + 2 * spacing.xs;
+}
+
 export function MedalTiles(podium: Podium): ReactNode {
   const { medals, pending } = podium;
   const share = useShareOfRow();
@@ -37,7 +46,7 @@ export function MedalTiles(podium: Podium): ReactNode {
               role="group"
               aria-label={`${formatOrdinal(rank)} in ${month}: ${name}`}
               radius={radii.tile}
-              style={[styles.tile, share]}
+              style={[styles.tile, share, { minWidth: widthFor(name) }]}
             >
               <Icon name="medal" size={24} tone="gold" />
               <Text variant="micro">{formatOrdinal(rank)}</Text>
