@@ -3,8 +3,8 @@ import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import type Sqlite from "better-sqlite3";
 
-/** SQLite's own default. With more, one flush holds the disk for long enough to delay commits. */
-const PAGES_PER_CHECKPOINT = 1000;
+/** With more, one flush holds the disk for long enough to delay the next commit. */
+const PAGES_PER_CHECKPOINT = 250;
 /** The log restarts only once all of it is copied. At this length, writes that leave no gap are paused for that. */
 const MAX_LOG_PAGES = 8000;
 /** Each pass copies what was committed during the one before, so after a few the pause is short. */
