@@ -265,4 +265,16 @@ describe("the nearest gain", () => {
   ])("says: %s", (sentence, total, recent, challenges, today) => {
     expect(nearestGain({ total, recent, challenges }, today)).toBe(sentence);
   });
+
+  it.each([
+    [400, "80 points to level 2."],
+    [470, "One more check-in reaches level 2."],
+    [480, "Level 2 is waiting to sync."],
+  ])("counts 20 waiting points on top of %i", (total, sentence) => {
+    const sunday = "2027-03-14";
+    const waiting = [{ ...workout(sunday), amount: 20 }];
+    expect(
+      nearestGain({ total, recent: [], challenges: [] }, sunday, waiting),
+    ).toBe(sentence);
+  });
 });

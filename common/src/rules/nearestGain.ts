@@ -48,17 +48,18 @@ function goalGain(
 
 function levelGain(total: number, waitingPoints: number): Gain {
   const { level, pointsToNext } = levelProgress(total);
-  if (waitingPoints >= pointsToNext) {
+  const missing = pointsToNext - waitingPoints;
+  if (missing <= 0) {
     return { visits: 0, sentence: `Level ${level + 1} is waiting to sync.` };
   }
-  const visits = Math.ceil(pointsToNext / (CHECK_IN_POINTS + WORKOUT_POINTS));
-  if (pointsToNext > WORKOUT_POINTS) {
+  const visits = Math.ceil(missing / (CHECK_IN_POINTS + WORKOUT_POINTS));
+  if (missing > WORKOUT_POINTS) {
     return {
       visits,
-      sentence: `${pointsToNext} points to level ${level + 1}.`,
+      sentence: `${missing} points to level ${level + 1}.`,
     };
   }
-  const step = pointsToNext > CHECK_IN_POINTS ? "workout" : "check-in";
+  const step = missing > CHECK_IN_POINTS ? "workout" : "check-in";
   return { visits, sentence: `One more ${step} reaches level ${level + 1}.` };
 }
 
