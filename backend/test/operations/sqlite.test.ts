@@ -29,21 +29,18 @@ describe.skipIf(postgresUrl)("on SQLite", () => {
   test("the log is moved into the file while the gym is open, and then starts again", async () => {
     const location = await scratchDatabase({ onDisk: true });
     const db = await open(location);
-    for (let stored = 0; stored < 4; stored += 1)
-      await storeMegabyte(db, `row ${stored}`);
-    await vi.waitFor(
-      () => expect(statSync(location.path).size).toBeGreaterThan(4 * MB),
-      10_000,
-    );
-
-    // With no gap between writes, the copying never catches up by itself.
-    let pages = Infinity;
-    for (let stored = 0; stored < 300 && pages >= 1000; stored += 1) {
-      await storeMegabyte(db, crypto.randomUUID());
+    // With no gap between writes, the copying does not catch up by itself.
+    const lengths = [];
+    const hasRestarted = () => lengths.at(-1) < lengths.at(-2);
+    while (!hasRestarted() && lengths.length < 300) {
+      await storeMegabyte(db, `row ${lengths.length}`);
       const { rows } = await sql`pragma wal_checkpoint(NOOP)`.execute(db.read);
-      pages = rows[0].log;
+      lengths.push(rows[0].log);
     }
-    expect(pages).toBeLessThan(1000);
+    expect(hasRestarted()).toBe(true);
+    expect(statSync(location.path).size).toBeGreaterThan(
+      (lengths.length - 1) * MB,
+    );
   });
 
   test.each(["close", "scrub"])(
