@@ -1,6 +1,6 @@
 import { copyFileSync, statSync } from "node:fs";
 import { sql } from "kysely";
-import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { openDatabase } from "../../src/db/database.ts";
 import { postgresUrl, scratchDatabase } from "../support/databases.ts";
 
