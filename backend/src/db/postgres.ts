@@ -4,7 +4,8 @@ import pg from "pg";
 import { createQueries, type Engine } from "./engine.ts";
 import type { DatabaseEvent } from "./events.ts";
 
-const CHANNEL = "gym_check";
+/** Channels span a database, whose other schemas may hold other gyms. */
+const CHANNEL_SQL = "concat('gym_check_', md5(current_schema()))";
 const WRITE_LOCK = 47_001;
 const RECONNECT_MS = 500;
 
@@ -73,7 +74,10 @@ export function openPostgres(connectionString: string): Engine {
       }, RECONNECT_MS);
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    const { rows } = await client.query<{ channel: string }>(
+      `select ${CHANNEL_SQL} as channel`,
+    );
+    await client.query(`listen ${rows[0]?.channel}`);
   }
 
   return {
@@ -90,7 +94,7 @@ export function openPostgres(connectionString: string): Engine {
             const payloads = events.map((event) =>
               JSON.stringify({ origin, event } satisfies Announcement),
             );
-            return sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
+            return sql`select pg_notify(${sql.raw(CHANNEL_SQL)}, payload) from unnest(${payloads}::text[]) as payload`.execute(
               queries,
             );
           },

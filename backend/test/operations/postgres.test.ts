@@ -89,3 +89,22 @@ test.runIf(postgresUrl)(
     });
   },
 );
+
+test.runIf(postgresUrl)(
+  "a gym hears its other processes, and not a gym in another schema of the database",
+  async () => {
+    const [gym, neighbour] = [await openGym(), await openGym()];
+    const second = await startApp(gym.location);
+    const heard = [];
+    gym.ctx.db.subscribe((event) => heard.push(event));
+    const publish = ({ ctx }, id) =>
+      ctx.db.write(async (tx) => tx.publish({ type: "notified", id }));
+
+    // PostgreSQL delivers in the order of commits.
+    await publish(neighbour, 1);
+    await publish(second, 2);
+    await expect
+      .poll(() => heard, { timeout: 10_000 })
+      .toEqual([{ type: "notified", id: 2 }]);
+  },
+);
