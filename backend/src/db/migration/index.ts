@@ -6,7 +6,8 @@ import { staff } from "./004_staff.ts";
 import { community } from "./005_community.ts";
 import { chat } from "./006_chat.ts";
 import { checkInsByDay } from "./007_checkInsByDay.ts";
-import { reads } from "./008_reads.ts";
+import { plainSheetId } from "./008_plainSheetId.ts";
+import { reads } from "./009_reads.ts";
 
 /** Forward only, in this order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -17,5 +18,6 @@ export const migrations: Record<string, Migration> = {
   "005_community": community,
   "006_chat": chat,
   "007_checkInsByDay": checkInsByDay,
-  "008_reads": reads,
+  "008_plainSheetId": plainSheetId,
+  "009_reads": reads,
 };
